@@ -1,0 +1,5 @@
+/** The signed-in identity. A guest has none. */
+export interface Account {
+  uid: string;
+  email: string | null;
+}
