@@ -1,0 +1,23 @@
+export interface IdentityToken {
+  idToken: string;
+  /** The value whose SHA-256 hash is idToken's nonce claim. */
+  rawNonce?: string;
+}
+
+export interface IdentityProvider {
+  /** Shows the provider's prompt. Resolves to null if the user cancels. */
+  requestToken(): Promise<IdentityToken | null>;
+}
+
+/** Options and results are WebAuthn JSON, relayed unread. A result is null if the user cancels. */
+export interface PasskeyProvider {
+  createCredential(options: unknown): Promise<object | null>;
+  getCredential(options: unknown): Promise<object | null>;
+}
+
+/** A member is null when it is not configured or this phone does not support it. */
+export interface SignInProviders {
+  apple: IdentityProvider | null;
+  google: IdentityProvider | null;
+  passkey: PasskeyProvider | null;
+}
