@@ -3,8 +3,13 @@ rules_version = '2';
 // A path with no rule is denied to every client; only functions read and write it.
 service cloud.firestore {
   match /databases/{database}/documents {
+    // An ID token outlives its revocation. Once the owner of an address has reclaimed an account,
+    // the tokens issued while that address was unverified are refused.
     function isSignedIn() {
-      return request.auth != null;
+      return request.auth != null && (
+        request.auth.token.get('email_verified', true)
+        || !exists(/databases/$(database)/documents/reclaimedAccounts/$(request.auth.uid))
+      );
     }
 
     function isOwner(uid) {
@@ -152,6 +157,204 @@ service cloud.firestore {
           && isSyncedDocument(request.resource.data)
           && (request.resource.data.fields == null || isTackleItem(request.resource.data.fields));
       }
+
+      match /notifications/{notificationId} {
+        allow read: if isOwner(uid);
+        allow update: if isOwner(uid) && changesOnly(['isRead']) && request.resource.data.isRead == true;
+      }
+    }
+
+    // Ids of posts, follows, blocks and reports start with their owner's uid and an underscore.
+    function ownsId(documentId) {
+      return isOwner(documentId.split('_')[0]);
+    }
+
+    function isBlockedWith(uid) {
+      return exists(/databases/$(database)/documents/blocks/$(uid + '_' + request.auth.uid))
+        || exists(/databases/$(database)/documents/blocks/$(request.auth.uid + '_' + uid));
+    }
+
+    function getContentId(postId, commentId) {
+      return commentId == null ? postId : postId + '~' + commentId;
+    }
+
+    function wasHidden(postId, commentId) {
+      return exists(/databases/$(database)/documents/hiddenContent/$(getContentId(postId, commentId)));
+    }
+
+    function getPost(postId) {
+      return get(/databases/$(database)/documents/posts/$(postId)).data;
+    }
+
+    function isVisiblePost(post) {
+      return isSignedIn() && post.hidden == false && !isBlockedWith(post.userId);
+    }
+
+    match /posts/{postId} {
+      // A 4-character geohash interleaves two 10-bit indexes. A border belongs to the lower cell.
+      function getCellIndex(coordinate, limit) {
+        return coordinate == -limit ? 0 : int(math.ceil((coordinate + limit) * 512.0 / limit)) - 1;
+      }
+
+      // Inserts a zero between each two bits of a 5-bit value.
+      function spreadBits(value) {
+        return value % 2 + value / 2 % 2 * 4 + value / 4 % 2 * 16 + value / 8 % 2 * 64 + value / 16 * 256;
+      }
+
+      function encodeCharacterPair(lonBits, latBits) {
+        let alphabet = '0123456789bcdefghjkmnpqrstuvwxyz';
+        let bits = 2 * spreadBits(lonBits) + spreadBits(latBits);
+        return alphabet[bits / 32] + alphabet[bits % 32];
+      }
+
+      function encodeGeohash(lat, lon) {
+        let latIndex = getCellIndex(lat, 90);
+        let lonIndex = getCellIndex(lon, 180);
+        return encodeCharacterPair(lonIndex / 32, latIndex / 32)
+          + encodeCharacterPair(lonIndex % 32, latIndex % 32);
+      }
+
+      function hasValidContent(post) {
+        return hasExactKeys(post, [
+            'catchId', 'userId', 'createdAt', 'likeCount', 'commentCount', 'hidden', 'roundedLat',
+            'roundedLon', 'geohash', 'caption', 'mediaKey', 'speciesId', 'customSpeciesName',
+            'lengthCm', 'lengthSource', 'weightKg', 'waterTempC', 'lure', 'conditions', 'caughtDay'
+          ])
+          && isRoundedCoordinate(post.roundedLat, 90)
+          && isRoundedCoordinate(post.roundedLon, 180)
+          && post.geohash == encodeGeohash(post.roundedLat, post.roundedLon)
+          && isText(post.caption, 500)
+          && isOptionalMediaKey(post.mediaKey, request.auth.uid)
+          && isOptionalText(post.speciesId, 60)
+          && isOptionalText(post.customSpeciesName, 120)
+          && isOptionalNumber(post.lengthCm)
+          && post.lengthSource in [null, 'measured', 'estimated']
+          && isOptionalNumber(post.weightKg)
+          && isOptionalNumber(post.waterTempC)
+          && isOptionalLure(post.lure)
+          && isConditionSnapshot(post.conditions)
+          && post.caughtDay is int
+          // A local date is at most one day ahead of UTC.
+          && post.caughtDay <= request.time.toMillis() / 86400000 + 1;
+      }
+
+      function isNewPost(post) {
+        return isOwner(post.userId)
+          && isText(post.catchId, 80)
+          && postId == post.userId + '_' + post.catchId
+          && post.createdAt == request.time
+          && post.likeCount == 0
+          && post.commentCount == 0
+          && post.hidden == false;
+      }
+
+      allow get: if ownsId(postId) || isVisiblePost(resource.data);
+      // A query may make only 10 lookups, so the app removes blocked authors from lists.
+      allow list: if isSignedIn() && resource.data.hidden == false;
+      allow create: if isNewPost(request.resource.data)
+        && hasValidContent(request.resource.data)
+        && !wasHidden(postId, null);
+      allow update: if ownsId(postId)
+        && !request.resource.data.diff(resource.data).affectedKeys()
+          .hasAny(['catchId', 'userId', 'createdAt', 'likeCount', 'commentCount', 'hidden'])
+        && hasValidContent(request.resource.data);
+      allow delete: if ownsId(postId);
+
+      function isNewReaction(reaction) {
+        return isOwner(reaction.userId)
+          && reaction.postId == postId
+          && reaction.createdAt == request.time
+          && isVisiblePost(getPost(postId));
+      }
+
+      match /likes/{uid} {
+        allow create, update: if isOwner(uid)
+          && hasExactKeys(request.resource.data, ['postId', 'userId', 'createdAt'])
+          && isNewReaction(request.resource.data);
+        allow delete: if isOwner(uid);
+      }
+
+      match /comments/{commentId} {
+        function isNewComment(comment) {
+          return hasExactKeys(comment, ['postId', 'userId', 'text', 'createdAt', 'hidden'])
+            && isText(comment.text, 300)
+            && comment.text.trim().size() > 0
+            && comment.hidden == false
+            && isNewReaction(comment);
+        }
+
+        allow read: if resource.data.hidden == false && isVisiblePost(getPost(postId));
+        allow create: if isText(commentId, 40)
+          && isNewComment(request.resource.data)
+          && !wasHidden(postId, commentId);
+        allow delete: if isOwner(resource.data.userId);
+      }
+    }
+
+    match /{path=**}/likes/{uid} {
+      allow read: if isOwner(resource.data.userId);
+    }
+
+    match /follows/{followId} {
+      function isNewFollow(follow) {
+        return hasExactKeys(follow, ['followerId', 'followeeId', 'createdAt'])
+          && isOwner(follow.followerId)
+          && follow.followeeId != follow.followerId
+          && followId == follow.followerId + '_' + follow.followeeId
+          && follow.createdAt == request.time
+          && exists(/databases/$(database)/documents/users/$(follow.followeeId))
+          && !isBlockedWith(follow.followeeId);
+      }
+
+      allow read: if isSignedIn();
+      allow create, update: if isNewFollow(request.resource.data);
+      allow delete: if ownsId(followId);
+    }
+
+    match /blocks/{blockId} {
+      function isNewBlock(block) {
+        return hasExactKeys(block, ['blockerId', 'blockedId', 'createdAt'])
+          && isOwner(block.blockerId)
+          && block.blockedId.matches('[A-Za-z0-9-]{1,128}')
+          && block.blockedId != block.blockerId
+          && blockId == block.blockerId + '_' + block.blockedId
+          && block.createdAt == request.time;
+      }
+
+      // The blocked user's app reads the block in order to hide the blocker.
+      allow read: if isOwner(resource.data.blockerId) || isOwner(resource.data.blockedId);
+      allow create, update: if isNewBlock(request.resource.data);
+      allow delete: if ownsId(blockId);
+    }
+
+    match /reports/{reportId} {
+      function getReportedContent(report) {
+        return report.commentId == null
+          ? getPost(report.postId)
+          : get(/databases/$(database)/documents/posts/$(report.postId)/comments/$(report.commentId)).data;
+      }
+
+      // The id allows one report per user and target, so counting reports counts users.
+      function isNewReport(report) {
+        return hasExactKeys(report, ['reporterId', 'authorId', 'postId', 'commentId', 'reason', 'createdAt'])
+          && isOwner(report.reporterId)
+          && reportId == report.reporterId + '_' + getContentId(report.postId, report.commentId)
+          && report.reason in ['spam', 'harassment', 'inappropriate', 'revealsSpot']
+          && report.createdAt == request.time
+          && report.authorId != report.reporterId
+          && report.authorId == getReportedContent(report).userId;
+      }
+
+      allow read: if isOwner(resource.data.reporterId);
+      allow create, update: if isNewReport(request.resource.data);
+    }
+
+    match /hiddenContent/{contentId} {
+      allow get: if ownsId(contentId);
+    }
+
+    match /areas/{areaId} {
+      allow read: if isSignedIn();
     }
   }
 }

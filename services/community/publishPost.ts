@@ -1,0 +1,50 @@
+import { doc, runTransaction, serverTimestamp, type Firestore } from 'firebase/firestore';
+
+import type { Catch } from '../../domain/catches';
+import { getPostId, toPostContent, toPostLocation } from '../../domain/community/posts';
+
+// Both functions use transactions because those reject while offline, where a plain write would
+// wait in memory. The catch then stays pending and the sync retries it.
+
+/** Makes the post of catchRecord match it: creates, updates or removes the post. Idempotent. */
+export async function publishPost(
+  firestore: Firestore,
+  uid: string,
+  catchRecord: Catch,
+): Promise<void> {
+  const { id: catchId, shared, sharedArea } = catchRecord;
+  if (!shared || sharedArea === null) return removePost(firestore, uid, catchId);
+
+  const postId = getPostId(uid, catchId);
+  const postReference = doc(firestore, 'posts', postId);
+  const fields = { ...toPostContent(catchRecord), ...toPostLocation(sharedArea) };
+
+  await runTransaction(firestore, async (transaction) => {
+    if ((await transaction.get(postReference)).exists()) {
+      transaction.update(postReference, fields);
+      return;
+    }
+    // The rules refuse to recreate a post that reports have hidden. The catch must still sync.
+    if ((await transaction.get(doc(firestore, 'hiddenContent', postId))).exists()) return;
+    transaction.set(postReference, {
+      ...fields,
+      catchId,
+      userId: uid,
+      createdAt: serverTimestamp(),
+      likeCount: 0,
+      commentCount: 0,
+      hidden: false,
+    });
+  });
+}
+
+/** Deletes the post of catchId if it exists. A function then deletes its comments and likes. */
+export async function removePost(
+  firestore: Firestore,
+  uid: string,
+  catchId: string,
+): Promise<void> {
+  await runTransaction(firestore, async (transaction) => {
+    transaction.delete(doc(firestore, 'posts', getPostId(uid, catchId)));
+  });
+}
