@@ -1,0 +1,64 @@
+import { findSpecies, findSpeciesAt } from '../data/species';
+import { occursAt } from './regions';
+
+const CITIES = {
+  Atlanta: { lat: 33.75, lon: -84.39 },
+  Chicago: { lat: 41.88, lon: -87.63 },
+  Dallas: { lat: 32.78, lon: -96.8 },
+  Denver: { lat: 39.74, lon: -104.99 },
+  London: { lat: 51.51, lon: -0.13 },
+  Madrid: { lat: 40.42, lon: -3.7 },
+  Miami: { lat: 25.76, lon: -80.19 },
+  Minneapolis: { lat: 44.98, lon: -93.27 },
+  Prague: { lat: 50.08, lon: 14.44 },
+  Seattle: { lat: 47.61, lon: -122.33 },
+  Tampa: { lat: 27.95, lon: -82.46 },
+};
+
+test.each([
+  ['walleye', 'Minneapolis'],
+  ['largemouth-bass', 'Tampa'],
+  ['red-drum', 'Tampa'],
+  ['peacock-bass', 'Miami'],
+  ['chinook-salmon', 'Chicago'],
+  ['lingcod', 'Seattle'],
+  ['cutthroat-trout', 'Denver'],
+  ['roach', 'London'],
+])('%s occurs in %s', (speciesId, city) => {
+  expect(occursAt(findSpecies(speciesId), CITIES[city])).toBe(true);
+});
+
+test.each([
+  ['zander', 'Minneapolis'],
+  ['chinook-salmon', 'Minneapolis'],
+  ['walleye', 'Tampa'],
+  ['tarpon', 'Seattle'],
+  ['largemouth-bass', 'London'],
+  ['bluegill', 'London'],
+])('%s does not occur in %s', (speciesId, city) => {
+  expect(occursAt(findSpecies(speciesId), CITIES[city])).toBe(false);
+});
+
+test.each(['Minneapolis', 'Atlanta', 'Dallas', 'Denver', 'Madrid', 'Prague'])(
+  'inland %s has no saltwater species',
+  (city) => {
+    expect(
+      findSpeciesAt(CITIES[city]).filter(({ habitats }) => !habitats.includes('fresh')),
+    ).toEqual([]);
+  },
+);
+
+test('São Paulo, outside every region, has no species', () => {
+  expect(findSpeciesAt({ lat: -23.55, lon: -46.63 })).toEqual([]);
+});
+
+test('regions leave no gap in the interior of North America', () => {
+  const sparsePositions = [];
+  for (let lat = 32.25; lat < 60; lat += 0.5) {
+    for (let lon = -120.25; lon < -76; lon += 0.5) {
+      if (findSpeciesAt({ lat, lon }).length < 5) sparsePositions.push({ lat, lon });
+    }
+  }
+
+  expect(sparsePositions).toEqual([]);
+});

@@ -1,0 +1,24 @@
+import { REGIONS } from '../data/regions';
+import type { Position } from './position';
+import type { Species } from './species';
+
+export type RegionId = keyof typeof REGIONS;
+
+/** Edges in degrees. A box does not cross the antimeridian. */
+export interface BoundingBox {
+  south: number;
+  north: number;
+  west: number;
+  east: number;
+}
+
+function containsPosition(box: BoundingBox, { lat, lon }: Position): boolean {
+  return lat >= box.south && lat <= box.north && lon >= box.west && lon <= box.east;
+}
+
+/** Returns true when position is in one of the regions of species. */
+export function occursAt(species: Species, position: Position): boolean {
+  return species.regionIds.some((regionId) =>
+    REGIONS[regionId].some((box) => containsPosition(box, position)),
+  );
+}
