@@ -139,4 +139,10 @@ export const REGIONS = {
     { south: 31, north: 41.2, west: 19.7, east: 30 },
     { south: 31, north: 37, west: 30, east: 36.3 },
   ],
+  'australasian-coast': [
+    { south: -38, north: -28, west: 150, east: 155 },
+    { south: -44, north: -37.6, west: 140, east: 151 },
+    { south: -37, north: -31.5, west: 114, east: 139 },
+    { south: -47.5, north: -34, west: 166, east: 179 },
+  ],
 } satisfies Record<string, BoundingBox[]>;
