@@ -16,7 +16,7 @@ const SCHEME_KEYWORDS: KeywordTable = {
   firetiger: 'firetiger hottiger mattiger mattetiger greentiger hotperch',
   'red-head': 'redhead redwhite clown',
   'black-blue': 'blackblue blueblack',
-  chartreuse: 'blackchart blackchartreuse',
+  chartreuse: 'blackchart blackchartreuse backchart backchartreuse',
   junebug: 'junebug',
 };
 

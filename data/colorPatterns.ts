@@ -55,7 +55,7 @@ const COLOR_PATTERNS_BY_ID: Record<ColorPatternId, Omit<ColorPattern, 'id'>> = {
   'green-pumpkin': {
     name: 'Green Pumpkin',
     tone: 'natural',
-    palette: createPalette('#4E5023', '#6E6E30', '#8F8C48', '#1B1B0C', '#B9A04A'),
+    palette: createPalette('#515424', '#747533', '#9C9850', '#1B1B0C', '#B9A04A'),
   },
   'brown-craw': {
     name: 'Brown Craw',
@@ -100,7 +100,7 @@ const COLOR_PATTERNS_BY_ID: Record<ColorPatternId, Omit<ColorPattern, 'id'>> = {
   'black-blue': {
     name: 'Black and Blue',
     tone: 'dark',
-    palette: createPalette('#15181F', '#262C3A', '#27428F', '#08090D', '#3A82FF'),
+    palette: createPalette('#1B1E26', '#323848', '#2853C4', '#08090D', '#4C94FF'),
   },
   junebug: {
     name: 'Junebug',

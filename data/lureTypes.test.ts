@@ -8,6 +8,7 @@ import {
 } from '../domain/lures';
 import { getColorPattern } from './colorPatterns';
 import { getLureType, LURE_TYPES } from './lureTypes';
+import { findSpecies } from './species';
 
 function findIdsWhere(predicate) {
   return LURE_TYPES.filter(predicate).map(({ id }) => id);
@@ -41,6 +42,10 @@ test.each([
 
 test('lists target fish for every type except the squid jig', () => {
   expect(findIdsWhere(({ species }) => species.length === 0)).toEqual(['squid-jig']);
+});
+
+test('lists only known species', () => {
+  expect(findIdsWhere(({ species }) => species.some((id) => findSpecies(id) === null))).toEqual([]);
 });
 
 test('includes the default pattern in the patterns of every type', () => {

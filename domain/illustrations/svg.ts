@@ -54,16 +54,6 @@ export function drawStroke(
   });
 }
 
-export function drawCircle(
-  x: number,
-  y: number,
-  radius: number,
-  fill: string,
-  attributes: SvgAttributes = {},
-): string {
-  return createSvgElement('circle', { cx: x, cy: y, r: radius, fill, ...attributes });
-}
-
 /** Runs from the top to the bottom of the filled shape unless `geometry` sets other coordinates. */
 export function defineLinearGradient(
   id: string,

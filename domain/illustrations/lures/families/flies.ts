@@ -65,18 +65,16 @@ export const FLY_DRAWINGS = {
   'dry-fly': (pattern) => [
     drawFlyHook(48, 112, 128, 48),
     drawTailFibers({ x: 186, y: 110, rotation: -4 }, GINGER_HACKLE_COLOR),
-    drawShadedPart(
-      'M96 106 C70 76 62 30 80 18 C100 22 104 70 96 106Z M98 106 C96 66 108 20 128 18 C142 36 122 80 98 106Z',
-      QUILL_COLOR,
-    ),
+    drawShadedPart('M90 106 C76 70 88 26 112 14 C130 36 126 80 104 106Z', QUILL_BARB_COLOR),
+    drawShadedPart('M92 106 C88 66 110 24 140 18 C152 46 134 86 106 106Z', QUILL_COLOR),
     drawStroke(
-      'M74 34 L90 30 M75 46 L95 42 M78 58 L97 54 M116 30 L131 34 M110 42 L128 47 M106 54 L123 59',
+      'M96 100 Q102 56 128 26 M98 100 Q112 58 139 24 M100 100 Q120 68 141 40 M102 102 Q124 78 138 58',
       QUILL_BARB_COLOR,
-      2,
+      0.9,
     ),
     drawShadedPart(traceSpineOutline(DRY_FLY_BODY), pattern.palette.side),
     drawStroke(traceRibs(DRY_FLY_BODY, 10), pattern.palette.belly, 1.6),
-    drawHackle({ x: 80, y: 112, width: 32, fiberLength: 62, angleRange: [66, 116] }, [
+    drawHackle({ x: 84, y: 112, width: 24, fiberLength: 58, angleRange: [58, 124] }, [
       pattern.palette.side,
       GINGER_HACKLE_COLOR,
       pattern.palette.belly,

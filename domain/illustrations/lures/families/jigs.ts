@@ -22,10 +22,10 @@ import { traceRibs, traceSpineOutline, type Spine } from '../parts/spine';
 import { drawClaws, drawPaddleTail } from '../parts/trailers';
 
 const NED_BODY: Spine = [
-  [104, 104, 18],
-  [150, 104, 19],
-  [200, 103, 18],
-  [232, 100, 15],
+  [100, 104, 16],
+  [150, 104, 17],
+  [204, 102, 16],
+  [240, 98, 13],
 ];
 const CHENILLE_BODY: Spine = [
   [80, 112, 13],
@@ -45,7 +45,7 @@ function drawWeedGuard(root: Transform): string {
 export const JIG_DRAWINGS = {
   'flipping-jig': (pattern) => [
     drawRings([27, 106]),
-    drawWeedGuard({ x: 60, y: 106, rotation: -38, scale: 1.15 }),
+    drawWeedGuard({ x: 60, y: 106, rotation: -32, scale: 1.4, scaleY: 1 }),
     drawClaws({ x: 186, y: 124, scale: 0.94, scaleY: 0.8 }, pattern),
     drawHooks({ x: 70, y: 118, shankLength: 112, gap: 64 }),
     drawSkirts(pattern, { x: 80, y: 120, rotation: 4, length: 150, spread: 42 }),
@@ -58,14 +58,14 @@ export const JIG_DRAWINGS = {
   ],
 
   'football-jig': (pattern) => [
-    drawWire('M50 108 L30 98'),
-    drawRings([25, 96]),
-    drawWeedGuard({ x: 72, y: 100, rotation: -36 }),
+    drawWire('M50 108 L26 98'),
+    drawRings([21, 96]),
+    drawWeedGuard({ x: 72, y: 100, rotation: -32, scale: 1.35, scaleY: 1 }),
     drawHooks({ x: 70, y: 114, shankLength: 122, gap: 64 }),
     drawSkirts(pattern, { x: 80, y: 116, rotation: 4, length: 204, spread: 46 }),
     drawGlossyPart(
       'head',
-      'M56 70 C88 80 98 136 68 162 C34 150 26 94 56 70Z',
+      'M58 68 C72 66 88 92 89 114 C90 136 78 162 66 164 C52 166 36 140 35 118 C34 96 46 70 58 68Z',
       getHeadColor(pattern),
       drawFlake({ x: 30, y: 70, width: 64, height: 92 }, pattern.palette),
       drawPath('M53 84 Q40 110 52 138 Q47 110 53 84Z', WHITE, { 'fill-opacity': 0.55 }),
@@ -74,7 +74,7 @@ export const JIG_DRAWINGS = {
 
   'swim-jig': (pattern) => [
     drawRings([16, 106]),
-    drawWeedGuard({ x: 54, y: 102, rotation: -34 }),
+    drawWeedGuard({ x: 54, y: 102, rotation: -31, scale: 1.2, scaleY: 0.8 }),
     drawHooks({ x: 64, y: 112, shankLength: 98, gap: 54 }),
     drawPaddleTail({ x: 96, y: 114, scale: 0.97 }, pattern),
     drawSkirts(pattern, { x: 70, y: 113, rotation: 2, length: 122, spread: 34 }),
@@ -115,7 +115,7 @@ export const JIG_DRAWINGS = {
     drawWire('M52 92 L52 80', 3),
     drawRings([52, 75]),
     drawHooks({ x: 80, y: 112, shankLength: 112, gap: 58 }),
-    drawHair({ x: 92, y: 113, length: 212, spread: 38 }, pattern),
+    drawHair({ x: 92, y: 113, length: 202, spread: 38 }, pattern),
     drawShadedPart('M76 101 L100 102 L100 124 L76 125Z', BLOOD_RED),
     drawStroke('M86 102 L86 124 M91 102 L91 124 M96 102 L96 124', SHADOW, 0.8, {
       'stroke-opacity': 0.4,

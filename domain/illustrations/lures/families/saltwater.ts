@@ -42,11 +42,11 @@ const SQUID_JIG_CROWN = mirrorPath('M0 0 Q8 -8 -12 -19 M0 0 Q4 -5 -15 -11 M0 0 L
 
 export const SALTWATER_DRAWINGS = {
   'metal-jig': (pattern) =>
-    rotateLayers(-16, [
+    rotateLayers(14, [
       drawWire(traceEllipse(22, 84, 8) + traceEllipse(281, 90, 5)),
       drawHooks(
         { x: 52, y: 116, rotation: 28, shankLength: 40, gap: -24 },
-        { x: 30, y: 120, rotation: 74, shankLength: 28, gap: -22 },
+        { x: 30, y: 122, rotation: 58, shankLength: 28, gap: -22 },
       ),
       drawStroke('M22 92 Q34 108 60 120 M22 92 Q24 108 32 126', BLOOD_RED, 4.5),
       drawMetalBody(

@@ -1,9 +1,9 @@
-import { drawStroke } from '../../svg';
+import { drawPath, drawStroke } from '../../svg';
 import type { LureDrawing } from '../canvas';
 import { drawGrooves, drawShadedPart, drawSoftPart } from '../parts/bodies';
 import { drawTentacles } from '../parts/dressings';
 import { drawFishingLine, drawHooks, drawRings, drawWire } from '../parts/hardware';
-import { BLOOD_RED, DARK_STEEL } from '../parts/materials';
+import { BLOOD_RED, DARK_STEEL, LIGHT_STEEL } from '../parts/materials';
 import { traceRibs, traceSpineOutline, type Spine } from '../parts/spine';
 
 const STRAIGHT_TAIL_WORM: Spine = [
@@ -63,7 +63,8 @@ export const SOFT_WORM_DRAWINGS = {
   ],
 
   'ribbon-tail-worm': (pattern) => [
-    drawWire('M48 70 L56 82 C70 112 122 112 118 70', 3),
+    drawWire('M48 70 L56 82 C70 112 126 112 124 66 Q124 50 112 48', 3),
+    drawPath('M114 50 L84 42 L112 41 L107 45 L114 47Z', LIGHT_STEEL),
     drawSoftPart('tail', traceSpineOutline(RIBBON_TAIL), pattern),
     drawSoftPart(
       'body',
@@ -76,9 +77,9 @@ export const SOFT_WORM_DRAWINGS = {
   ],
 
   'stick-worm': (pattern) => [
-    drawFishingLine('M134 28 L126 10'),
-    drawRings([136, 33]),
-    drawHooks({ x: 137, y: 38, rotation: 80, shankLength: 56, gap: 34 }),
+    drawFishingLine('M150 27 L150 8'),
+    drawRings([150, 32]),
+    drawHooks({ x: 150, y: 38, rotation: 90, shankLength: 104, gap: 40 }),
     drawSoftPart(
       'body',
       traceSpineOutline(STICK_WORM),

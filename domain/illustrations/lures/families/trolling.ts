@@ -65,7 +65,7 @@ export const TROLLING_DRAWINGS = {
   ],
 
   'trolling-spoon': (pattern) =>
-    rotateLayers(-14, [
+    rotateLayers(10, [
       drawMetalBody(
         'M24 100 C24 90 50 88 90 82 C120 77 150 74 176 76 C204 79 226 90 226 100 C226 110 204 121 176 124 C150 126 120 123 90 118 C50 112 24 110 24 100Z',
         pattern,

@@ -88,7 +88,7 @@ export const WIRE_BAIT_DRAWINGS = {
     rotateLayers(12, [
       drawWire('M20 112 L200 112'),
       drawRings([16, 112]),
-      drawHair({ x: 212, y: 112, length: 90, spread: 20 }, pattern),
+      drawHair({ x: 212, y: 112, length: 86, spread: 16 }, pattern),
       drawTrebles({ x: 196, y: 112, rotation: -90, scale: 1.35 }),
       drawBeads(LIGHT_BRASS, [72, 112, 5], [98, 112, 8], [189, 112, 6]),
       drawBeads(BLOOD_RED, [83, 112, 6.5]),
@@ -97,7 +97,7 @@ export const WIRE_BAIT_DRAWINGS = {
         pattern,
       ),
       drawWire('M52 112 C48 94 68 94 64 112', 2),
-      drawBlades('french', pattern.id === 'gold' ? FILLS.brass : FILLS.steel, {
+      drawBlades('french', FILLS.plastic, {
         x: 56,
         y: 100,
         rotation: -30,

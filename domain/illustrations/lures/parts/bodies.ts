@@ -15,8 +15,8 @@ import { BLOOD_RED, FILLS, getLineColor, LIGHT_BRASS, RIM_LIGHT, SHADOW, WHITE }
 
 const RIM = {
   stroke: RIM_LIGHT,
-  'stroke-width': 1.1,
-  'stroke-opacity': 0.55,
+  'stroke-width': 1.2,
+  'stroke-opacity': 0.68,
   'stroke-linejoin': 'round',
 };
 const SCALE_SIZE = 8;
@@ -33,7 +33,7 @@ export function drawGlossyPart(
 ): string {
   return (
     defineClipPath(clipId, outline) +
-    drawPath(outline, fill, { ...RIM, 'stroke-width': 1.8 }) +
+    drawPath(outline, fill, { ...RIM, 'stroke-width': 2.4 }) +
     drawGroup(
       { 'clip-path': `url(#${clipId})` },
       ...decoration,

@@ -8,7 +8,7 @@ import {
 } from '../../geometry';
 import { drawPath, drawStroke } from '../../svg';
 import { drawShadedPart } from './bodies';
-import { getLineColor } from './materials';
+import { getLineColor, RIM_LIGHT } from './materials';
 import { traceRibs, traceSpineOutline, type Spine } from './spine';
 
 /** A bundle of strands that is tied at x, y and extends to the right before rotation. */
@@ -97,10 +97,12 @@ function traceMarabouFibers(bundle: Bundle, count: number, seed: number): string
 }
 
 /** Draws a soft, fluffy plume. */
-export function drawMarabou(bundle: Bundle, { palette }: ColorPattern): string {
+export function drawMarabou(bundle: Bundle, { palette, tone }: ColorPattern): string {
   const backLayer = traceMarabouFibers(bundle, 70, 1);
   return (
-    drawStroke(backLayer, palette.side, 8, { 'stroke-opacity': 0.35 }) +
+    drawStroke(backLayer, tone === 'dark' ? RIM_LIGHT : palette.side, 6, {
+      'stroke-opacity': 0.35,
+    }) +
     drawStroke(backLayer, palette.back, 2.6) +
     drawStroke(traceMarabouFibers(bundle, 70, 3), palette.side, 1.7) +
     drawStroke(traceMarabouFibers(bundle, 50, 5), palette.belly, 0.9)

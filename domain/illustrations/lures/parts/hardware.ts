@@ -21,7 +21,9 @@ const TREBLE_POINTS =
 
 /** The bend and point of a single hook with a gap of 100, whose shank ends at the origin. */
 const HOOK_BEND = 'L0 0 C72 0 72 -100 0 -100 L-14 -100';
-const HOOK_POINT = 'M-10 -104 L-68 -98 L-12 -82 L-20 -95 L-10 -96Z';
+const HOOK_POINT = 'M-10 -103.5 L-64 -99 L-15 -86 L-23 -96 L-10 -96.5Z';
+
+const POINT_EDGE = { stroke: DARK_STEEL, 'stroke-width': 0.7 };
 
 /** Lips and blades are 100 long and extend to the right of the origin. */
 const LIP_OUTLINES = {
@@ -55,8 +57,8 @@ export function drawRings(...centers: Point[]): string {
 
 export function drawTrebles(...hangers: Transform[]): string {
   return (
-    drawWire(copyPath(TREBLE_WIRE, hangers)) +
-    drawPath(copyPath(TREBLE_POINTS, hangers), LIGHT_STEEL)
+    drawWire(copyPath(TREBLE_WIRE, hangers), 2.8) +
+    drawPath(copyPath(TREBLE_POINTS, hangers), LIGHT_STEEL, POINT_EDGE)
   );
 }
 
@@ -75,7 +77,7 @@ export function drawHooks(...hooks: Hook[]): string {
   const wires = hooks.map((hook) => `M${formatPoint(hook.x, hook.y)}${fitToHook(HOOK_BEND, hook)}`);
   const points = hooks.map((hook) => fitToHook(HOOK_POINT, hook));
   const wireWidth = 2 + Math.max(...hooks.map(({ gap }) => Math.abs(gap))) / 25;
-  return drawWire(wires.join(''), wireWidth) + drawPath(points.join(''), LIGHT_STEEL);
+  return drawWire(wires.join(''), wireWidth) + drawPath(points.join(''), LIGHT_STEEL, POINT_EDGE);
 }
 
 export function drawLip(shape: keyof typeof LIP_OUTLINES, root: Transform): string {

@@ -21,13 +21,14 @@ export function drawMetalBody(
   ...decoration: string[]
 ): string {
   const bounds = measureBounds(outline);
-  const glints = fitPath('M58 0 L68 0 L56 100 L46 100Z M72 0 L75 0 L63 100 L60 100Z', bounds);
+  const highlight = fitPath('M14 40 C44 22 74 8 90 36 C72 24 46 34 14 40Z', bounds);
+
   return drawGlossyPart(
     'body',
     outline,
-    FILLS.plastic,
+    FILLS.paint,
     drawMarkings(bounds, pattern),
-    drawPath(glints, WHITE, { 'fill-opacity': 0.3 }),
+    drawPath(highlight, WHITE, { 'fill-opacity': 0.6 }),
     ...decoration,
   );
 }
