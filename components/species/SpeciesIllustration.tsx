@@ -1,0 +1,32 @@
+import { useMemo, type ReactElement } from 'react';
+
+import {
+  FISH_CANVAS_HEIGHT,
+  FISH_CANVAS_WIDTH,
+  renderFishSvg,
+} from '../../domain/illustrations/fish/renderFishSvg';
+import { SvgIllustration } from '../illustrations/SvgIllustration';
+
+interface SpeciesIllustrationProps {
+  /** null or an unknown id shows a generic silhouette. */
+  speciesId: string | null;
+  width: number;
+  isSilhouette?: boolean;
+}
+
+/** A decorative drawing of a species, half as tall as it is wide. */
+export function SpeciesIllustration({
+  speciesId,
+  width,
+  isSilhouette,
+}: SpeciesIllustrationProps): ReactElement {
+  const svg = useMemo(() => renderFishSvg(speciesId, { isSilhouette }), [speciesId, isSilhouette]);
+
+  return (
+    <SvgIllustration
+      svg={svg}
+      width={width}
+      height={(width * FISH_CANVAS_HEIGHT) / FISH_CANVAS_WIDTH}
+    />
+  );
+}

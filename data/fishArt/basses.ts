@@ -1,0 +1,147 @@
+import type { FishArt } from '../../domain/illustrations/fish/types';
+import {
+  BLACK_BASS,
+  LARGEMOUTH_BASS,
+  PEACOCK_BASS,
+  TEMPERATE_BASS,
+  WHITE_BASS,
+} from './shapes/sunfishes';
+
+export const BASS_ART: Record<string, FishArt> = {
+  'largemouth-bass': {
+    shape: LARGEMOUTH_BASS,
+    bodyColors: ['#35522A', '#9DB45E', '#F1F0D8'],
+    finColor: '#6B7C45',
+    lowerFinColor: '#A3AD72',
+    irisColor: '#B98A3A',
+    markings: [
+      {
+        kind: 'blotches',
+        color: '#23381C',
+        area: [32, 98, 8, 32],
+        size: 1.1,
+        gap: 3.4,
+        opacity: 0.4,
+      },
+      {
+        kind: 'stripes',
+        color: '#1E2E1A',
+        area: [33, 104, 49, 49],
+        size: 4.4,
+        count: 1,
+        jitter: 0.7,
+        opacity: 0.6,
+      },
+      { kind: 'blotches', color: '#1E2E1A', area: [35, 100, 41, 56], size: 1.3, gap: 2.7 },
+      { kind: 'blotches', color: '#3A5226', area: [38, 90, 62, 72], size: 0.6, gap: 3.4 },
+      {
+        kind: 'stripes',
+        color: '#2A3C1E',
+        area: [13, 31, 32, 46],
+        size: 1.4,
+        count: 2,
+        slant: 14,
+        opacity: 0.45,
+      },
+    ],
+  },
+  'smallmouth-bass': {
+    shape: BLACK_BASS,
+    bodyColors: ['#544522', '#B89A4C', '#EAE0BC'],
+    finColor: '#84703C',
+    irisColor: '#C8452C',
+    markings: [
+      { kind: 'bars', color: '#43331A', area: [37, 96, 14, 76], size: 2.6, count: 10, jitter: 0.7 },
+      { kind: 'blotches', color: '#3C2F18', area: [30, 96, 2, 18], size: 1.1, gap: 3.8 },
+      { kind: 'stripes', color: '#3C2C16', area: [13, 30, 28, 56], size: 1.3, count: 3, slant: 14 },
+    ],
+  },
+  'spotted-bass': {
+    shape: BLACK_BASS,
+    depthScale: 0.94,
+    bodyColors: ['#4A5C30', '#AEB86E', '#F4F2E0'],
+    finColor: '#7C8550',
+    lowerFinColor: '#B4B886',
+    irisColor: '#B8622E',
+    markings: [
+      { kind: 'blotches', color: '#2B3A20', area: [32, 98, 10, 28], size: 1.4, gap: 4.6 },
+      { kind: 'scutes', color: '#222E1C', area: [34, 99, 47, 50], size: 3.8, count: 12 },
+      {
+        kind: 'spots',
+        color: '#38452A',
+        area: [36, 88, 62, 86],
+        size: 0.45,
+        gap: 2.3,
+        opacity: 0.65,
+      },
+      {
+        kind: 'stripes',
+        color: '#2E3C20',
+        area: [13, 30, 32, 48],
+        size: 1.2,
+        count: 2,
+        slant: 12,
+        opacity: 0.5,
+      },
+    ],
+  },
+  'striped-bass': {
+    shape: TEMPERATE_BASS,
+    bodyColors: ['#47615E', '#C5D0CD', '#FAFAF5'],
+    finColor: '#74878A',
+    lowerFinColor: '#B5BFBF',
+    markings: [
+      {
+        kind: 'stripes',
+        color: '#1B262C',
+        area: [29, 102, 15, 72],
+        size: 1.05,
+        count: 7,
+        opacity: 0.85,
+      },
+    ],
+  },
+  'white-bass': {
+    shape: WHITE_BASS,
+    bodyColors: ['#5F7B80', '#CFD8D6', '#FAFAF5'],
+    finColor: '#8A9A9E',
+    lowerFinColor: '#C5CDCD',
+    markings: [
+      {
+        kind: 'stripes',
+        color: '#3A484E',
+        area: [30, 92, 20, 66],
+        size: 0.6,
+        count: 6,
+        jitter: 0.7,
+        opacity: 0.6,
+      },
+    ],
+  },
+  'peacock-bass': {
+    shape: PEACOCK_BASS,
+    bodyColors: ['#4F7428', '#D5C238', '#F3E6A8'],
+    finColor: '#62886A',
+    lowerFinColor: '#E0602A',
+    pectoralColor: '#D9B84A',
+    irisColor: '#D8301E',
+    markings: [
+      { kind: 'tint', color: '#EE6A22', area: [2, 80, 72, 118] },
+      { kind: 'bars', color: '#1F2E18', area: [39, 77, 0, 58], size: 6, count: 3, opacity: 0.8 },
+    ],
+    finMarkings: [
+      {
+        kind: 'spots',
+        color: '#BFE6DC',
+        area: [34, 92, -30, -10],
+        size: 0.4,
+        gap: 2.6,
+        opacity: 0.6,
+      },
+    ],
+    tailMarkings: [
+      { kind: 'tint', color: '#DC4A28', area: [100, 128, -1, 20] },
+      { kind: 'patch', color: '#14140F', area: [102.5, 108, -5, 0.5], haloColor: '#FFD84A' },
+    ],
+  },
+};

@@ -1,0 +1,233 @@
+import type { FishArt } from '../../domain/illustrations/fish/types';
+import { PERCH, PIKE, WALLEYE } from './shapes/perchesAndPikes';
+
+export const PERCH_AND_PIKE_ART: Record<string, FishArt> = {
+  walleye: {
+    shape: WALLEYE,
+    bodyColors: ['#4A4C24', '#C2A846', '#F6F2DE'],
+    finColor: '#8A8246',
+    lowerFinColor: '#C9BC7C',
+    irisColor: '#DDE2D2',
+    markings: [
+      {
+        kind: 'bars',
+        color: '#33341A',
+        area: [34, 92, 0, 36],
+        size: 6,
+        count: 6,
+        jitter: 0.6,
+        opacity: 0.42,
+      },
+      {
+        kind: 'blotches',
+        color: '#54501F',
+        area: [28, 98, 22, 64],
+        size: 0.55,
+        gap: 2.6,
+        opacity: 0.4,
+      },
+    ],
+    finMarkings: [
+      { kind: 'tint', color: '#0C0E0A', area: [51, 62, -17, -8], opacity: 1 },
+      { kind: 'patch', color: '#FAFAF2', area: [72, 82, 15.5, 22] },
+    ],
+    tailMarkings: [
+      {
+        kind: 'spots',
+        color: '#45431F',
+        area: [104, 118, -12, 5],
+        size: 0.45,
+        gap: 2.4,
+        opacity: 0.5,
+      },
+      { kind: 'tint', color: '#FFFFFF', area: [107, 129, 3, 19], opacity: 1 },
+      { kind: 'patch', color: '#FFFFFF', area: [113, 123, 8, 15] },
+    ],
+  },
+  sauger: {
+    shape: WALLEYE,
+    depthScale: 0.9,
+    bodyColors: ['#54492E', '#AE9A66', '#F0EADA'],
+    finColor: '#9C8E62',
+    lowerFinColor: '#C9BE98',
+    irisColor: '#CFD2BE',
+    markings: [
+      {
+        kind: 'bars',
+        color: '#30271A',
+        area: [38, 88, 0, 68],
+        size: 9,
+        count: 4,
+        jitter: 0.6,
+        slant: -3,
+        opacity: 0.6,
+      },
+      { kind: 'blotches', color: '#3A2F1E', area: [30, 98, 40, 68], size: 1.3, gap: 5 },
+    ],
+    finMarkings: [
+      { kind: 'spots', color: '#1C1810', area: [31, 88, -25, -8], size: 0.6, gap: 2.5 },
+    ],
+    tailMarkings: [
+      { kind: 'bars', color: '#3A2F1E', area: [105, 116, -13, 13], size: 1, count: 4, jitter: 0.8 },
+    ],
+  },
+  'yellow-perch': {
+    shape: PERCH,
+    bodyColors: ['#566428', '#DDC23E', '#F7F0CC'],
+    finColor: '#7F8248',
+    lowerFinColor: '#EE8426',
+    pectoralColor: '#E2B850',
+    markings: [
+      { kind: 'bars', color: '#2B3818', area: [33, 94, 0, 74], size: 5, count: 7, opacity: 0.75 },
+    ],
+  },
+  zander: {
+    shape: WALLEYE,
+    bodyColors: ['#44564C', '#B2BCA4', '#F5F4EA'],
+    finColor: '#8C9684',
+    lowerFinColor: '#C2C2AE',
+    irisColor: '#D5D2A8',
+    markings: [
+      { kind: 'bars', color: '#25322C', area: [32, 94, 0, 58], size: 2.9, count: 10, jitter: 0.7 },
+    ],
+    finMarkings: [
+      {
+        kind: 'spots',
+        color: '#1E2824',
+        area: [31, 88, -25, -8],
+        size: 0.5,
+        gap: 2.4,
+        stretch: 1.4,
+      },
+    ],
+    tailMarkings: [
+      {
+        kind: 'spots',
+        color: '#1E2824',
+        area: [104, 118, -12, 12],
+        size: 0.45,
+        gap: 2.4,
+        opacity: 0.65,
+      },
+    ],
+  },
+  'european-perch': {
+    shape: PERCH,
+    depthScale: 1.1,
+    bodyColors: ['#34522E', '#9FB45A', '#F2EED2'],
+    finColor: '#6C7C62',
+    lowerFinColor: '#E8421F',
+    pectoralColor: '#D9A05C',
+    irisColor: '#E9A52E',
+    markings: [
+      {
+        kind: 'bars',
+        color: '#18281A',
+        area: [34, 92, 0, 70],
+        size: 5.6,
+        count: 6,
+        jitter: 0.45,
+        opacity: 0.75,
+      },
+    ],
+    finMarkings: [{ kind: 'patch', color: '#0E1210', area: [53, 61, -21, -14] }],
+    tailMarkings: [{ kind: 'tint', color: '#E8421F', area: [100, 130, -3, 22] }],
+  },
+  'northern-pike': {
+    shape: PIKE,
+    bodyColors: ['#2C4628', '#63883E', '#F0EECB'],
+    finColor: '#96743A',
+    markings: [
+      {
+        kind: 'spots',
+        color: '#E6E8A2',
+        area: [28, 99, 14, 82],
+        size: 0.52,
+        gap: 2.25,
+        stretch: 1.9,
+        jitter: 0.7,
+      },
+      { kind: 'squiggles', color: '#D5DA90', area: [15, 25, 38, 76], size: 1.1, gap: 2.8 },
+    ],
+    finMarkings: [
+      {
+        kind: 'blotches',
+        color: '#2A2414',
+        area: [74, 96, -20, 20],
+        size: 0.8,
+        gap: 2.9,
+        opacity: 0.75,
+      },
+    ],
+    tailMarkings: [
+      {
+        kind: 'blotches',
+        color: '#2A2414',
+        area: [104, 118, -12, 12],
+        size: 0.8,
+        gap: 2.9,
+        opacity: 0.75,
+      },
+    ],
+  },
+  muskellunge: {
+    shape: { ...PIKE, tail: { kind: 'lunate', length: 17, halfSpan: 12 } },
+    bodyColors: ['#54603A', '#B9BC8C', '#F3F0DC'],
+    finColor: '#9C6842',
+    markings: [
+      {
+        kind: 'bars',
+        color: '#434826',
+        area: [30, 97, 8, 80],
+        size: 1.9,
+        count: 16,
+        jitter: 1,
+        slant: -2,
+        opacity: 0.65,
+      },
+      {
+        kind: 'spots',
+        color: '#434826',
+        area: [15, 26, 36, 72],
+        size: 0.45,
+        gap: 2.6,
+        opacity: 0.6,
+      },
+    ],
+    finMarkings: [
+      { kind: 'spots', color: '#34261A', area: [74, 96, -20, 20], size: 0.55, gap: 2.7 },
+    ],
+    tailMarkings: [
+      { kind: 'spots', color: '#34261A', area: [104, 118, -12, 12], size: 0.55, gap: 2.7 },
+    ],
+  },
+  'chain-pickerel': {
+    shape: PIKE,
+    depthScale: 0.94,
+    bodyColors: ['#2F4622', '#34481F', '#4F6229'],
+    finColor: '#7E8646',
+    markings: [
+      {
+        kind: 'spots',
+        color: '#B9C45E',
+        area: [27, 102, 12, 100],
+        size: 1.12,
+        gap: 2.8,
+        stretch: 1.7,
+        opacity: 0.92,
+        jitter: 0.25,
+      },
+      { kind: 'tint', color: '#F2EEC4', area: [-4, 104, 80, 120], opacity: 1 },
+      { kind: 'tint', color: '#B5C05A', area: [2, 30, 30, 100] },
+      {
+        kind: 'bars',
+        color: '#10160C',
+        area: [12, 12, 34, 96],
+        size: 1.3,
+        count: 1,
+        jitter: 0,
+        opacity: 0.9,
+      },
+    ],
+  },
+};
