@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import {
   FISH_CANVAS_HEIGHT,
@@ -6,6 +6,8 @@ import {
   renderFishSvg,
 } from '../../domain/illustrations/fish/renderFishSvg';
 import { SvgIllustration } from '../illustrations/SvgIllustration';
+
+const MAX_THUMBNAIL_WIDTH = 120;
 
 interface SpeciesIllustrationProps {
   /** null or an unknown id shows a generic silhouette. */
@@ -20,13 +22,5 @@ export function SpeciesIllustration({
   width,
   isSilhouette,
 }: SpeciesIllustrationProps): ReactElement {
-  const svg = useMemo(() => renderFishSvg(speciesId, { isSilhouette }), [speciesId, isSilhouette]);
-
-  return (
-    <SvgIllustration
-      svg={svg}
-      width={width}
-      height={(width * FISH_CANVAS_HEIGHT) / FISH_CANVAS_WIDTH}
-    />
-  );
+  const svg = renderFishSvg(speciesId, { isSilhouette, isThumbnail: width <= MAX_THUMBNAIL_WIDTH });
 }

@@ -18,7 +18,14 @@ export const FLATFISH_ART: Record<string, FishArt> = {
       },
     ],
     finMarkings: [
-      { kind: 'blotches', color: '#30261A', area: [12, 98, -36, 36], size: 1, gap: 4.4 },
+      {
+        kind: 'spots',
+        color: '#30261A',
+        area: [12, 98, -36, 36],
+        size: 0.9,
+        gap: 5.2,
+        opacity: 0.5,
+      },
     ],
     tailMarkings: [
       { kind: 'blotches', color: '#30261A', area: [103, 118, -12, 12], size: 1, gap: 4 },
@@ -30,14 +37,7 @@ export const FLATFISH_ART: Record<string, FishArt> = {
     bodyColors: ['#7A6846', '#9E8A60', '#7A6846'],
     finColor: '#94825A',
     markings: [
-      {
-        kind: 'blotches',
-        color: '#4A3C26',
-        area: [12, 98, 4, 96],
-        size: 0.8,
-        gap: 3.8,
-        opacity: 0.4,
-      },
+      { kind: 'spots', color: '#4A3C26', area: [12, 98, 4, 96], size: 0.7, gap: 4, opacity: 0.4 },
       {
         kind: 'spots',
         color: '#EADDB8',
@@ -61,8 +61,8 @@ export const FLATFISH_ART: Record<string, FishArt> = {
         kind: 'spots',
         color: '#4A3C26',
         area: [12, 98, -36, 36],
-        size: 0.55,
-        gap: 3.8,
+        size: 0.6,
+        gap: 4.8,
         opacity: 0.6,
       },
     ],
@@ -74,11 +74,11 @@ export const FLATFISH_ART: Record<string, FishArt> = {
     finColor: '#7A785C',
     markings: [
       {
-        kind: 'blotches',
+        kind: 'spots',
         color: '#34342A',
         area: [12, 98, 4, 96],
-        size: 0.9,
-        gap: 3.7,
+        size: 0.75,
+        gap: 3.9,
         opacity: 0.45,
       },
       { kind: 'spots', color: '#EBE8D0', area: [24, 96, 8, 92], size: 0.6, gap: 8, opacity: 0.75 },

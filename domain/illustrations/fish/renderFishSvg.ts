@@ -18,20 +18,45 @@ const CANVAS_MARGIN = 5;
 const SILHOUETTE_COLOR = '#2C4566';
 const SILHOUETTE_DETAIL_COLOR = '#172845';
 
-/** Returns an SVG document with a transparent background. An unknown speciesId gives a generic silhouette. */
+interface FishSvgOptions {
+  isSilhouette?: boolean;
+  /** Omits the scales, which are much of the path data and invisible at a small size. */
+  isThumbnail?: boolean;
+}
+
+/** Holds at most four documents for each species, since unknown ids share one key. */
+const svgCache = new Map<string, string>();
+
+/**
+ * Returns an SVG document with a transparent background. An unknown speciesId gives a generic
+ * silhouette.
+ */
 export function renderFishSvg(
   speciesId: string | null,
-  { isSilhouette = false }: { isSilhouette?: boolean } = {},
+  { isSilhouette = false, isThumbnail = false }: FishSvgOptions = {},
 ): string {
   const art = findFishArt(speciesId);
-  const shape = art?.shape ?? TEMPERATE_BASS;
+  const drawingId = art && speciesId ? speciesId : 'generic';
+  const cacheKey = `${drawingId} ${isSilhouette} ${isThumbnail}`;
+  const svg = svgCache.get(cacheKey) ?? buildFishSvg(art, drawingId, { isSilhouette, isThumbnail });
+  svgCache.set(cacheKey, svg);
+  return svg;
+}
+
+function buildFishSvg(
+  art: FishArt | null,
+  drawingId: string,
+  { isSilhouette, isThumbnail }: FishSvgOptions,
+): string {
+  const fullShape = art?.shape ?? TEMPERATE_BASS;
+  const shape = isThumbnail ? { ...fullShape, scaleSize: undefined } : fullShape;
   const body = createBodyProfile(shape, art?.depthScale);
   const fins = createFins(shape, body);
   const outline = traceOutline(body.outline) + traceFins(listFins(fins)) + (shape.billPath ?? '');
-  const definitions = new Definitions(speciesId ?? '');
+  const definitions = new Definitions(drawingId);
   const drawing =
     art && !isSilhouette
-      ? renderColoredFish(art, body, fins, definitions)
+      ? renderColoredFish({ ...art, shape }, body, fins, definitions)
       : renderSilhouette(shape, body, outline);
   const transform = fitToCanvas(outline + (shape.barbelPath ?? ''), art?.isMirrored);
   return createSvgDocument(
