@@ -1,0 +1,89 @@
+const CAMERA_REASON = 'Riffle uses the camera to identify your fish and lures.';
+const LOCATION_REASON =
+  'Riffle uses your location for local weather and to mark catches and spots. Your exact position stays on this phone.';
+const PHOTOS_REASON = 'Riffle opens the photos you choose, to identify your fish and lures.';
+const SAVE_PHOTOS_REASON = 'Riffle saves a catch photo to your library when you ask it to.';
+const BACKGROUND_COLOR = '#07111F';
+
+/**
+ * Returns the Expo configuration that the release and the development build share.
+ *
+ * @returns {import('expo/config').ExpoConfig}
+ */
+module.exports = function createBaseConfig({ applicationId, androidMapsApiKey, extra }) {
+  return {
+    name: 'Riffle',
+    description: 'AI Fishing Companion',
+    slug: 'riffle',
+    scheme: ['riffle', applicationId],
+    version: '1.0.0',
+    platforms: ['ios', 'android'],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: BACKGROUND_COLOR,
+    icon: require.resolve('./assets/icon.png'),
+    extra,
+    ios: { bundleIdentifier: applicationId, usesAppleSignIn: true },
+    android: {
+      package: applicationId,
+      // Automatic cloud backup would copy spots and catch positions off the phone.
+      allowBackup: false,
+      adaptiveIcon: {
+        foregroundImage: require.resolve('./assets/adaptive-icon.png'),
+        backgroundColor: BACKGROUND_COLOR,
+      },
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.READ_MEDIA_VISUAL_USER_SELECTED',
+        'android.permission.SYSTEM_ALERT_WINDOW',
+      ],
+    },
+    plugins: [
+      ['expo-router', { sitemap: false }],
+      [
+        'expo-splash-screen',
+        {
+          image: require.resolve('./assets/splash.png'),
+          imageWidth: 180,
+          backgroundColor: BACKGROUND_COLOR,
+        },
+      ],
+      [
+        'expo-camera',
+        {
+          cameraPermission: CAMERA_REASON,
+          microphonePermission: false,
+          recordAudioAndroid: false,
+          barcodeScannerEnabled: false,
+        },
+      ],
+      [
+        'expo-image-picker',
+        {
+          cameraPermission: CAMERA_REASON,
+          photosPermission: PHOTOS_REASON,
+          microphonePermission: false,
+        },
+      ],
+      [
+        'expo-media-library',
+        {
+          photosPermission: PHOTOS_REASON,
+          savePhotosPermission: SAVE_PHOTOS_REASON,
+          granularPermissions: [],
+        },
+      ],
+      [
+        'expo-location',
+        {
+          locationWhenInUsePermission: LOCATION_REASON,
+          locationAlwaysPermission: false,
+          locationAlwaysAndWhenInUsePermission: false,
+          motionUsagePermission: false,
+        },
+      ],
+      ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
+      [require.resolve('./plugins/withAsyncStorageSize'), { sizeMb: 512 }],
+    ],
+  };
+};

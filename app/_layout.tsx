@@ -1,0 +1,32 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement } from 'react';
+
+import { AppProviders } from '../components/root/AppProviders';
+import { BackgroundTasks } from '../components/root/BackgroundTasks';
+import { CrashScreen } from '../components/root/CrashScreen';
+import { RootNavigator } from '../components/root/RootNavigator';
+import { SessionProvider } from '../components/root/SessionProvider';
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppProviders>
+      <StatusBar style="light" />
+      <SessionProvider>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+          <BackgroundTasks />
+        </BottomSheetModalProvider>
+      </SessionProvider>
+    </AppProviders>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <AppProviders>
+      <CrashScreen onRetry={retry} />
+    </AppProviders>
+  );
+}

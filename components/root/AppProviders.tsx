@@ -1,0 +1,41 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import { useFonts } from 'expo-font';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ThemeProvider } from 'react-native-paper';
+
+import { colors } from '../../constants/theme';
+import { createI18n } from '../../locales/i18n';
+import { paperTheme } from './paperTheme';
+import { ToastProvider } from './ToastProvider';
+
+const FONT_FILES = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  ...MaterialCommunityIcons.font,
+};
+
+/** Provides what any screen needs to render, the crash screen included. It reads no storage. */
+export function AppProviders({ children }: { children: ReactNode }): ReactElement {
+  const [i18n] = useState(createI18n);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <I18nextProvider i18n={i18n}>
+        <ThemeProvider theme={paperTheme}>
+          {(areFontsLoaded || fontError) && <ToastProvider>{children}</ToastProvider>}
+        </ThemeProvider>
+      </I18nextProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

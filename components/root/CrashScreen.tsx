@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+export function CrashScreen({ onRetry }: { onRetry(): void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <EmptyState
+        tone="trophy"
+        icon="hook-off"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('retry'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import type { StoredPhoto } from './photos';
+import type { Identification, IdentificationMode } from './recognition';
+import type { StoredRecord } from './records';
+
+/** A photo submitted for identification. It is stored until its result is used or discarded. */
+export interface IdentificationRequest extends StoredRecord {
+  mode: IdentificationMode;
+  photo: StoredPhoto;
+  createdAt: number;
+  /** "delayed" is queued after a failed attempt; "refused" is a file that the server rejects. */
+  status: 'queued' | 'delayed' | 'identified' | 'refused';
+  result: Identification | null;
+}
+
+export function isAwaitingResult({ status }: IdentificationRequest): boolean {
+  return status === 'queued' || status === 'delayed';
+}

@@ -1,0 +1,6 @@
+import type { UnitSystem } from './units';
+
+export interface Settings {
+  units: UnitSystem;
+  isOnboarded: boolean;
+}

@@ -1,0 +1,21 @@
+import { useCallback } from 'react';
+
+import { listKeys } from '../services/storage/keyValueStorage';
+import { removeUnusedPhotos } from '../services/storage/removeUnusedPhotos';
+import { useServices } from './useServices';
+import { useSessionStore } from './useSessionStore';
+
+/** Returns a function that switches to the guest, then deletes the records and photos of uid. */
+export function useDeleteLocalData(): (uid: string) => Promise<void> {
+  const { storage, photoFiles } = useServices();
+  const session = useSessionStore();
+  return useCallback(
+    async (uid) => {
+      await session.switchAccount(null);
+      const keys = await listKeys(storage, `${uid}/`);
+      if (keys.length > 0) await storage.multiRemove(keys);
+      await removeUnusedPhotos(storage, photoFiles);
+    },
+    [session, storage, photoFiles],
+  );
+}

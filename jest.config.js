@@ -1,0 +1,13 @@
+// Jest runs every *.test.tsx file on both phone presets. Vitest runs every *.test.ts file on Node.
+module.exports = {
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+    resolver: './tests/support/jestResolver.js',
+    setupFiles: ['./tests/support/jestSetup.js'],
+  })),
+};

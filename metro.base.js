@@ -1,0 +1,13 @@
+const { getDefaultConfig } = require('expo/metro-config');
+
+/** Returns the Metro configuration of the Expo project at projectRoot. */
+module.exports = function createMetroConfig(projectRoot) {
+  const config = getDefaultConfig(projectRoot);
+  config.watchFolders = [__dirname];
+  // Inline requires evaluate a module on first use, which keeps Firestore and the catalogue out of
+  // app start.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
+  return config;
+};

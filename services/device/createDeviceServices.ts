@@ -1,0 +1,30 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+
+import type { DeviceServices } from '../types';
+import { addPhoto } from './addPhoto';
+import { camera } from './camera';
+import { DateTimePicker } from './DateTimePicker';
+import { encodePhoto } from './encodePhoto';
+import { haptics } from './haptics';
+import { locale } from './locale';
+import { location } from './location';
+import { createNetworkMonitor } from './network';
+import { photoFiles } from './photoFiles';
+import { pickPhoto } from './pickPhoto';
+
+export function createDeviceServices(): DeviceServices {
+  return {
+    storage: AsyncStorage,
+    photoFiles,
+    network: createNetworkMonitor(),
+    location,
+    camera,
+    gallery: { pickPhoto, addPhoto },
+    haptics,
+    locale,
+    DateTimePicker,
+    encodePhoto,
+    createId: randomUUID,
+  };
+}

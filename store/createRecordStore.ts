@@ -1,0 +1,95 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { GUEST_ID, type StoredRecord } from '../domain/records';
+import { adoptGuestRecords } from '../services/storage/adoptGuestRecords';
+import type { KeyValueStorage } from '../services/storage/keyValueStorage';
+import type {
+  RecordChanges,
+  RecordCollection,
+  RecordState,
+} from '../services/storage/recordCollection';
+import { createRecordStorage, type RecordKind } from '../services/storage/recordStorage';
+import { createTaskQueue } from './createTaskQueue';
+
+export type RecordStore<T> = RecordCollection<T> & Omit<StoreApi<RecordState<T>>, 'setState'>;
+
+export function createRecordStore<T extends StoredRecord>(
+  storage: KeyValueStorage,
+  ownerId: string,
+  kind: RecordKind<T>,
+): RecordStore<T> {
+  const recordStorage = createRecordStorage(storage, ownerId, kind);
+  const enqueueTask = createTaskQueue();
+  const { setState, ...store } = createStore<RecordState<T>>(() => ({
+    status: 'loading',
+    records: [],
+    recordsById: new Map(),
+    unreadableKeys: [],
+  }));
+
+  async function readRecords(): Promise<void> {
+    if (store.getState().status === 'ready') return;
+    try {
+      if (ownerId !== GUEST_ID) await adoptGuestRecords(storage, ownerId, kind);
+      const { records, unreadableKeys } = await recordStorage.readAll();
+      const recordsById = new Map(records.map((record) => [record.id, record]));
+      setState({
+        status: 'ready',
+        records: records.sort(kind.compare),
+        recordsById,
+        unreadableKeys,
+      });
+    } catch (error) {
+      setState({ status: 'error' });
+      throw error;
+    }
+  }
+
+  async function writeChanges({
+    savedRecords = [],
+    removedIds = [],
+  }: RecordChanges<T>): Promise<void> {
+    if (savedRecords.length === 0 && removedIds.length === 0) return;
+    await recordStorage.write(savedRecords);
+    await recordStorage.remove(removedIds);
+
+    const previous = store.getState();
+    const recordsById = new Map(previous.recordsById);
+    for (const record of savedRecords) recordsById.set(record.id, record);
+    for (const id of removedIds) recordsById.delete(id);
+
+    // The unchanged records are already in order, which the sort takes advantage of.
+    const changedIds = new Set([...savedRecords.map(({ id }) => id), ...removedIds]);
+    const records = [...changedIds]
+      .flatMap((id) => recordsById.get(id) ?? [])
+      .concat(previous.records.filter(({ id }) => !changedIds.has(id)))
+      .sort(kind.compare);
+    setState({ records, recordsById });
+  }
+
+  const transact: RecordCollection<T>['transact'] = (plan) =>
+    enqueueTask(async () => {
+      await readRecords();
+      await writeChanges(plan(store.getState().recordsById));
+    });
+
+  const updateAll: RecordCollection<T>['updateAll'] = (ids, change) =>
+    transact((recordsById) => ({
+      savedRecords: ids.flatMap((id) => {
+        const record = recordsById.get(id);
+        const changedRecord = record && change(record);
+        return changedRecord && changedRecord !== record ? [changedRecord] : [];
+      }),
+    }));
+
+  return {
+    ...store,
+    transact,
+    updateAll,
+    load: () => enqueueTask(readRecords),
+    save: (record) => transact(() => ({ savedRecords: [record] })),
+    saveAll: (savedRecords) => transact(() => ({ savedRecords })),
+    update: (id, change) => updateAll([id], change),
+    remove: (id) => transact((recordsById) => ({ removedIds: recordsById.has(id) ? [id] : [] })),
+  };
+}
