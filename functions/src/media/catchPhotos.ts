@@ -1,0 +1,69 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/v2/https';
+
+import { getMediaKey } from '../../../domain/media';
+import { PHOTO_KEY_PATTERN } from '../../../domain/photos';
+import { DAY_MS } from '../../../domain/time';
+import { enforceRateLimit } from '../rateLimits/enforceRateLimit';
+import { encodeStoredJpeg } from './encodeStoredJpeg';
+
+const UPLOAD_LIMIT = { bucket: 'catchPhoto', maxCount: 3000, windowMs: DAY_MS };
+
+function getOwnerUid(key: string): string {
+  const [ownerUid = '', photoKey = ''] = key.split(':');
+  const isValid = /^[\w-]{1,128}$/.test(ownerUid) && PHOTO_KEY_PATTERN.test(photoKey);
+  if (!isValid || key !== getMediaKey(ownerUid, photoKey)) {
+    throw new HttpsError('invalid-argument', 'key must have the form "<uid>:<photoKey>"');
+  }
+  return ownerUid;
+}
+
+function getOwnedReference(firestore: Firestore, uid: string, key: string): DocumentReference {
+  if (getOwnerUid(key) !== uid)
+    throw new HttpsError('permission-denied', 'key belongs to another account');
+  return firestore.collection('media').doc(key);
+}
+
+export async function putCatchPhoto(
+  firestore: Firestore,
+  uid: string,
+  key: string,
+  imageBytes: Buffer,
+): Promise<void> {
+  const reference = getOwnedReference(firestore, uid, key);
+  await enforceRateLimit(firestore, { ...UPLOAD_LIMIT, subject: uid }, Date.now());
+  await reference.set({ ownerUid: uid, jpeg: await encodeStoredJpeg(imageBytes) });
+}
+
+export async function removeCatchPhoto(
+  firestore: Firestore,
+  uid: string,
+  key: string,
+): Promise<void> {
+  await getOwnedReference(firestore, uid, key).delete();
+}
+
+/** Returns the JPEG to its owner, and to others only while a visible post uses it. */
+export async function readCatchPhoto(
+  firestore: Firestore,
+  uid: string,
+  key: string,
+): Promise<Buffer> {
+  const canRead = getOwnerUid(key) === uid || (await isUsedByVisiblePost(firestore, key));
+  const jpeg: Buffer | undefined = canRead
+    ? (await firestore.collection('media').doc(key).get()).get('jpeg')
+    : undefined;
+  // A refusal equals a missing photo, so that a reply does not reveal which keys exist.
+  if (!jpeg) throw new HttpsError('not-found', 'No photo has this key');
+  return jpeg;
+}
+
+async function isUsedByVisiblePost(firestore: Firestore, key: string): Promise<boolean> {
+  const posts = await firestore
+    .collection('posts')
+    .where('mediaKey', '==', key)
+    .where('hidden', '==', false)
+    .limit(1)
+    .get();
+  return !posts.empty;
+}
