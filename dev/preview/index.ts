@@ -1,0 +1,64 @@
+import '@expo/metro-runtime';
+import './browser.css';
+
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence, initializeAuth, signInWithEmailAndPassword } from 'firebase/auth';
+import { TextInput } from 'react-native';
+
+import { createRoot } from '../../createRoot';
+import { camera } from '../../services/device/camera';
+import { encodePhoto } from '../../services/device/encodePhoto';
+import { locale } from '../../services/device/locale';
+import { location } from '../../services/device/location';
+import type { DeviceServices } from '../../services/types';
+import { LOOPBACK_HOST } from '../addresses';
+import { createDevServices } from '../createDevServices';
+import { createEmulatorClient } from '../createEmulatorClient';
+import { createMemoryStorage } from '../fakes/createMemoryStorage';
+import { createBrowserNetwork } from './createBrowserNetwork';
+import { DateTimePicker } from './DateTimePicker';
+import { gallery } from './gallery';
+import { openPhotoFiles } from './openPhotoFiles';
+
+// Bottom sheets call this React Native API, which react-native-web lacks.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+async function startPreview(): Promise<void> {
+  const scenario = window.riffleScenario;
+  const device: DeviceServices = {
+    storage: scenario ? createMemoryStorage(scenario.storageEntries) : AsyncStorage,
+    photoFiles: await openPhotoFiles(),
+    network: createBrowserNetwork(),
+    location,
+    camera,
+    gallery,
+    haptics: { playTap: () => undefined, playSuccess: () => undefined },
+    locale,
+    DateTimePicker,
+    encodePhoto,
+    createId: () => crypto.randomUUID(),
+  };
+  const firebase = createEmulatorClient({
+    host: LOOPBACK_HOST,
+    createAuth: (app) => initializeAuth(app, { persistence: browserLocalPersistence }),
+  });
+
+  for (const [photoKey, base64] of Object.entries(scenario?.photos ?? {})) {
+    const bytes = await device.photoFiles.readBytes(`data:image/jpeg;base64,${base64}`);
+    await device.photoFiles.writeBytes(photoKey, bytes);
+  }
+  if (scenario?.login) {
+    await signInWithEmailAndPassword(
+      firebase.getAuth(),
+      scenario.login.email,
+      scenario.login.password,
+    );
+  }
+
+  window.riffleServices = createDevServices(device, firebase);
+  window.overrideRiffleServices?.(window.riffleServices);
+  registerRootComponent(createRoot(window.riffleServices));
+}
+
+void startPreview();

@@ -1,0 +1,87 @@
+import { readdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { parseArgs } from 'node:util';
+
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Browser, Page } from 'playwright-core';
+
+import { launchBrowser } from '../browser/launchBrowser';
+import { openPreview } from '../browser/openPreview';
+import type { Scene } from './scene';
+
+const SCENE_DIRECTORY = join(__dirname, 'scenes');
+const HEIGHTS_BY_WIDTH: Record<string, number> = { 320: 640, 390: 844, 430: 932 };
+const ANIMATION_DURATION_MS = 700;
+
+const { values: options, positionals: areas } = parseArgs({
+  allowPositionals: true,
+  options: {
+    only: { type: 'string', default: '' },
+    width: { type: 'string', default: '390' },
+    'font-scale': { type: 'string', default: '1' },
+    'output-directory': { type: 'string', default: 'screenshots' },
+    'check-accessibility': { type: 'boolean', default: false },
+  },
+});
+
+/** Imitates the phone's text size setting, which react-native-web ignores. Icons do not scale. */
+function scaleText(scale: number): void {
+  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
+  for (const element of elements) {
+    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
+    if (!fontFamily.includes('Inter')) continue;
+    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+  }
+}
+
+async function checkAccessibility(page: Page): Promise<void> {
+  const { violations } = await new AxeBuilder({ page })
+    // Keyboard focus of a scroll container has no equivalent on a phone.
+    .disableRules(['scrollable-region-focusable'])
+    .analyze();
+  const descriptions = violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => `${id} (${nodes.length} elements): ${nodes[0]?.html.slice(0, 200)}`);
+  if (descriptions.length > 0) throw new Error(descriptions.join('\n'));
+}
+
+async function captureScene(browser: Browser, scene: Scene): Promise<void> {
+  const height = scene.height ?? HEIGHTS_BY_WIDTH[options.width] ?? 844;
+  const page = await openPreview(browser, {
+    ...scene,
+    viewport: { width: Number(options.width), height },
+  });
+  try {
+    await scene.act?.(page);
+    await page.getByText(scene.expectedText).filter({ visible: true }).first().waitFor();
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
+    if (options['font-scale'] !== '1') {
+      await page.evaluate(scaleText, Number(options['font-scale']));
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+    }
+    if (options['check-accessibility']) await checkAccessibility(page);
+    console.log(`Captured ${scene.name}`);
+  } catch (error) {
+    console.error(`Scene ${scene.name} failed: ${String(error).slice(0, 900)}`);
+    process.exitCode = 1;
+  }
+  await page.screenshot({ path: join(options['output-directory'], `${scene.name}.png`) });
+  await page.context().close();
+}
+
+async function captureScreenshots(): Promise<void> {
+  const fileNames =
+    areas.length > 0 ? areas.map((area) => `${area}.ts`) : await readdir(SCENE_DIRECTORY);
+  const browser = await launchBrowser();
+  for (const fileName of fileNames) {
+    const { createScenes } = await import(pathToFileURL(join(SCENE_DIRECTORY, fileName)).href);
+    for (const scene of (await createScenes()) as Scene[]) {
+      if (new RegExp(options.only).test(scene.name)) await captureScene(browser, scene);
+    }
+  }
+  await browser.close();
+}
+
+void captureScreenshots();

@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, configure, fireEvent, screen } from '@testing-library/react-native';
+import { renderRouter } from 'expo-router/testing-library';
+import { deleteApp, getApps } from 'firebase/app';
+import { createUserWithEmailAndPassword } from 'firebase/auth';
+
+import { ServicesContext } from '../../hooks/useServices';
+import { createTestServices } from './createTestServices';
+
+configure({ asyncUtilTimeout: 45_000 });
+
+afterAll(() => Promise.all(getApps().map(deleteApp)));
+
+/** Starts the whole app at url. Passing the services of an earlier start restarts the app. */
+export async function renderApp(url = '/', services = createTestServices()) {
+  function Wrapper({ children }) {
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
+  renderRouter('./app', { initialUrl: url, wrapper: Wrapper });
+  // renderRouter enables fake timers, under which no request to an emulator completes.
+  jest.useRealTimers();
+  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  return services;
+}
+
+export async function restartApp(url, services) {
+  screen.unmount();
+  await renderApp(url, services);
+}
+
+/** Waits for the enabled control with this accessible name, and presses it. */
+export async function pressControl(name, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function enterText(label, text) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}
+
+/** Signs services in to a new account of the Auth emulator, and returns its uid. */
+export async function signUp(services) {
+  const email = `${randomUUID()}@example.com`;
+  const { user } = await createUserWithEmailAndPassword(
+    services.firebase.getAuth(),
+    email,
+    randomUUID(),
+  );
+  await services.storage.multiSet([
+    ['device/values/session', JSON.stringify({ account: { uid: user.uid, email } })],
+  ]);
+  return user.uid;
+}
+
+export function readStoredRecords(services, kind, ownerId = 'guest') {
+  return [...services.storage.values]
+    .filter(([key]) => key.startsWith(`${ownerId}/${kind}/`))
+    .map(([, json]) => JSON.parse(json));
+}
