@@ -23,4 +23,12 @@ export function SpeciesIllustration({
   isSilhouette,
 }: SpeciesIllustrationProps): ReactElement {
   const svg = renderFishSvg(speciesId, { isSilhouette, isThumbnail: width <= MAX_THUMBNAIL_WIDTH });
+
+  return (
+    <SvgIllustration
+      svg={svg}
+      width={width}
+      height={(width * FISH_CANVAS_HEIGHT) / FISH_CANVAS_WIDTH}
+    />
+  );
 }

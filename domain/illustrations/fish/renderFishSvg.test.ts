@@ -66,3 +66,9 @@ test.each(['sailfish', 'gafftopsail-catfish', 'bluegill', 'pacific-halibut'])(
     expect(data.some((alpha, index) => alpha > 0 && isOnBorder(index))).toBe(false);
   },
 );
+
+test('omits the scales path from a thumbnail', () => {
+  const thumbnail = renderFishSvg('walleye', { isThumbnail: true });
+
+  expect(countDrawnNodes(thumbnail)).toBe(countDrawnNodes(renderFishSvg('walleye')) - 1);
+});
