@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Badge } from '../../domain/achievements/badges';
+
+export interface BadgeText {
+  name: string;
+  /** How the badge is earned. */
+  requirement: string;
+}
+
+export function useBadgeText(): (badge: Badge) => BadgeText {
+  const { t } = useTranslation(['log', 'common']);
+
+  function getValues(badge: Badge): Record<string, string | number> {
+    if (badge.kind === 'seasonFirst')
+      return { season: t(`common:season.${badge.season}`).toLowerCase() };
+    if (badge.kind === 'tier') return { rarity: t(`common:rarity.${badge.rarity}`) };
+    return { count: badge.target };
+  }
+
+  return (badge) => ({
+    name: t(`badges.${badge.kind}.name`, getValues(badge)),
+    requirement: t(`badges.${badge.kind}.requirement`, getValues(badge)),
+  });
+}
