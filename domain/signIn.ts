@@ -18,6 +18,12 @@ export interface CodeRecipient {
   address: string;
 }
 
+/** The reply of the functions that complete a sign-in. */
+export interface SignInGrant {
+  customToken: string;
+  isNewAccount: boolean;
+}
+
 /** The sign-in methods that depend on the functions' configuration. */
 export interface ServerSignInMethods {
   codeChannels: CodeChannel[];
@@ -35,6 +41,7 @@ export const ACCOUNT_ERROR_REASONS = [
   'methodUnavailable',
   'network',
   'passkeyRefused',
+  'purchaseUnconfirmed',
   'receiptOfOtherAccount',
   'signInNotRecent',
   'tooManyAttempts',

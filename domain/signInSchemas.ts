@@ -3,8 +3,8 @@ import { string, type StringSchema } from 'yup';
 import { DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH } from './profile';
 import { CODE_LENGTH, PASSWORD_MIN_LENGTH, type CodeChannel } from './signIn';
 
-// The forms and the functions share these schemas. Each message is a key of "fieldErrors" in
-// locales/en/account.json.
+/** The messages of these schemas, which the forms and the functions share. */
+export type FieldErrorKey = 'email' | 'phone' | 'currentPassword' | 'newPassword' | 'displayName';
 
 const EMAIL_MAX_LENGTH = 254;
 
@@ -27,8 +27,8 @@ export const addressSchemas: Record<CodeChannel, StringSchema<string>> = {
 };
 
 export const codeSchema = string()
-  .required('code')
-  .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`), 'code');
+  .required()
+  .matches(new RegExp(`^\\d{${CODE_LENGTH}}$`));
 
 export const currentPasswordSchema = string().required('currentPassword');
 

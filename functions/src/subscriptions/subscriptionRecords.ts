@@ -1,0 +1,55 @@
+import { createHash } from 'node:crypto';
+
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+import type { Entitlement } from '../../../domain/profile';
+import {
+  calculateEntitlement,
+  calculateRecheckTime,
+  type StoreName,
+  type SubscriptionStatus,
+} from '../../../domain/subscription';
+import { createAccountError } from '../signIn/createAccountError';
+
+/** A document of subscriptions/, which binds one store subscription to one account. */
+export interface SubscriptionRecord extends SubscriptionStatus {
+  uid: string;
+  store: StoreName;
+  subscriptionId: string;
+}
+
+export function createOtherAccountError(): Error {
+  const message = 'The subscription is bound to another uid.';
+  return createAccountError('already-exists', 'receiptOfOtherAccount', message);
+}
+
+function getReference(firestore: Firestore, record: SubscriptionRecord): DocumentReference {
+  const hash = createHash('sha256').update(record.subscriptionId).digest('hex');
+  return firestore.collection('subscriptions').doc(`${record.store}-${hash}`);
+}
+
+/** Stores record and, atomically, the entitlement that follows from its account's records. */
+export function saveSubscription(
+  firestore: Firestore,
+  record: SubscriptionRecord,
+  time: number,
+): Promise<Entitlement> {
+  const { uid, store, subscriptionId, state, expiresAt } = record;
+  const reference = getReference(firestore, record);
+  return firestore.runTransaction(async (transaction) => {
+    const stored = await transaction.get(reference);
+    if (stored.exists && stored.get('uid') !== uid) throw createOtherAccountError();
+
+    const { docs } = await transaction.get(
+      firestore.collection('subscriptions').where('uid', '==', uid),
+    );
+    const otherRecords = docs
+      .filter(({ id }) => id !== reference.id)
+      .map((document) => document.data() as SubscriptionRecord);
+    const entitlement = calculateEntitlement([record, ...otherRecords], time);
+    const recheckAt = calculateRecheckTime(record, time);
+    transaction.set(reference, { uid, store, subscriptionId, state, expiresAt, recheckAt });
+    transaction.update(firestore.collection('users').doc(uid), { ...entitlement });
+    return entitlement;
+  });
+}
