@@ -4,6 +4,9 @@ export interface Offer {
   /** Formatted by the store in the buyer's currency, such as "$29.99". */
   priceText: string;
   period: 'month' | 'year';
+  /** Both stores require these two links beside a subscription's price. */
+  termsUrl: string;
+  privacyUrl: string;
 }
 
 export interface BillingStatus {

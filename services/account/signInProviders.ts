@@ -19,5 +19,4 @@ export interface PasskeyProvider {
 export interface SignInProviders {
   apple: IdentityProvider | null;
   google: IdentityProvider | null;
-  passkey: PasskeyProvider | null;
 }

@@ -1,0 +1,1 @@
+export { ChooseNameScreen as default } from '../../components/account/ChooseNameScreen';

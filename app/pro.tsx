@@ -1,0 +1,1 @@
+export { ProScreen as default } from '../components/pro/ProScreen';
