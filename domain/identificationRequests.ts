@@ -1,4 +1,5 @@
 import type { StoredPhoto } from './photos';
+import type { Position } from './position';
 import type { Identification, IdentificationMode } from './recognition';
 import type { StoredRecord } from './records';
 
@@ -6,6 +7,8 @@ import type { StoredRecord } from './records';
 export interface IdentificationRequest extends StoredRecord {
   mode: IdentificationMode;
   photo: StoredPhoto;
+  /** Ranks species on the phone when the photo has no position. It is never sent. */
+  anglerPosition: Position | null;
   createdAt: number;
   /** "delayed" is queued after a failed attempt; "refused" is a file that the server rejects. */
   status: 'queued' | 'delayed' | 'identified' | 'refused';

@@ -58,3 +58,10 @@ export function fromWallClockTime(wallClockTime: number, timeZone: string): numb
 export function getDayNumber(time: number, utcOffsetMinutes: number): number {
   return Math.floor((time + utcOffsetMinutes * MINUTE_MS) / DAY_MS);
 }
+
+/** Returns the instant at which clocks in toTimeZone read what those in fromTimeZone read at time. */
+export function moveToTimeZone(time: number, fromTimeZone: string, toTimeZone: string): number {
+  if (fromTimeZone === toTimeZone) return time;
+  const wallClockDate = toWallClockDate(time, getUtcOffsetMinutes(time, fromTimeZone));
+  return fromWallClockTime(wallClockDate.getTime(), toTimeZone);
+}

@@ -1,0 +1,91 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useCatchForm, type CatchFormOptions } from '../../hooks/catches/useCatchForm';
+import { useCatches, useRecords, useSpots, useTackleItems } from '../../hooks/useRecords';
+import { useServices } from '../../hooks/useServices';
+import { useStores } from '../../hooks/useStores';
+import { ShareSection } from '../community/ShareSection';
+import { FishResult } from '../identify/FishResult';
+import { Button } from '../ui/Button';
+import { LoadingScreen } from '../ui/LoadingScreen';
+import { Notice } from '../ui/Notice';
+import { Screen } from '../ui/Screen';
+import { Section } from '../ui/Section';
+import { StackHeader } from '../ui/StackHeader';
+import { ExtraFields } from './ExtraFields';
+import { LureField } from './LureField';
+import { PhotoField } from './PhotoField';
+import { SizeFields } from './SizeFields';
+import { SpeciesField } from './SpeciesField';
+import { SpotField } from './SpotField';
+import { TimeField } from './TimeField';
+
+interface CatchFormScreenProps extends CatchFormOptions {
+  title: string;
+  headerActions?: ReactElement;
+}
+
+export function CatchFormScreen(props: CatchFormScreenProps): ReactElement {
+  const states = [useCatches(), useSpots(), useTackleItems(), useRecords(useStores().drafts)];
+  const [hasLoaded, setHasLoaded] = useState(false);
+  // Signing in reloads the stores. The form stays mounted through that, and keeps its values.
+  if (!hasLoaded && states.every(({ status }) => status !== 'loading')) setHasLoaded(true);
+  return hasLoaded ? <CatchForm {...props} /> : <LoadingScreen title={props.title} />;
+}
+
+function CatchForm({ title, headerActions, ...options }: CatchFormScreenProps): ReactElement {
+  const { t } = useTranslation(['catches', 'common']);
+  const { photoFiles } = useServices();
+  const form = useCatchForm(options);
+  const { values, errors } = form;
+  const photoUri = values.photoKey && photoFiles.getUri(values.photoKey);
+
+  const footer = (
+    <>
+      {form.hasSaveFailed && (
+        <Notice tone="danger" icon="alert-circle-outline" message={t('common:saveFailed')} />
+      )}
+      {Object.keys(errors).length > 0 && (
+        <Notice tone="danger" icon="alert-circle-outline" message={t('form.hasErrors')} />
+      )}
+      <Button
+        icon="check"
+        label={form.isEditing ? t('form.saveChanges') : t('form.save')}
+        isDisabled={form.isSaving}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+
+  return (
+    <Screen header={<StackHeader title={title} actions={headerActions} />} footer={footer}>
+      {form.isDraftRestored && (
+        <Notice
+          icon="history"
+          message={t('form.draftRestored')}
+          action={{ label: t('form.startOver'), onPress: form.discardDraft }}
+        />
+      )}
+      {options.request ? (
+        <FishResult request={options.request} form={form} />
+      ) : (
+        <PhotoField form={form} photoUri={photoUri} />
+      )}
+      <SpeciesField form={form} />
+      <SizeFields form={form} photoUri={photoUri} />
+      <Section title={t('form.story')}>
+        <LureField form={form} />
+        <SpotField form={form} />
+        <TimeField form={form} />
+      </Section>
+      <ExtraFields form={form} />
+      <ShareSection
+        draft={form.previewCatch()}
+        photoUri={photoUri}
+        error={errors.sharedArea && t(`errors.${errors.sharedArea}`)}
+        onChange={form.changeValues}
+      />
+    </Screen>
+  );
+}

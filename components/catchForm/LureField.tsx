@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CatchLure } from '../../domain/catches';
+import { toCatchLure } from '../../domain/tackle';
+import type { CatchFormState } from '../../hooks/catches/useCatchForm';
+import { useTackleItems } from '../../hooks/useRecords';
+import { CatchLureIllustration } from '../catches/CatchLureIllustration';
+import { ListRow } from '../ui/ListRow';
+import { ListSheet } from '../ui/ListSheet';
+import { Notice } from '../ui/Notice';
+import { PickerField } from '../ui/PickerField';
+import { SearchField } from '../ui/SearchField';
+
+export function LureField({ form }: { form: CatchFormState }): ReactElement {
+  const { t } = useTranslation('catches');
+  const { records } = useTackleItems();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [query, setQuery] = useState('');
+  const { lure, tackleItemId } = form.values;
+  const typedName = query.trim();
+  const matchingItems = records.filter(({ name, color }) =>
+    `${name} ${color}`.toLowerCase().includes(typedName.toLowerCase()),
+  );
+
+  function closePicker(): void {
+    setIsPickerOpen(false);
+    setQuery('');
+  }
+
+  function selectLure(selectedLure: CatchLure | null, selectedItemId: string | null = null): void {
+    form.changeValues({ lure: selectedLure, tackleItemId: selectedItemId });
+    closePicker();
+  }
+
+  const otherChoices = (
+    <>
+      {typedName !== '' && (
+        <ListRow
+          icon="pencil-outline"
+          title={t('form.useTypedLure', { name: typedName })}
+          onPress={() => selectLure({ name: typedName, lureTypeId: null, color: '' })}
+        />
+      )}
+      <ListRow
+        icon="book-open-variant"
+        title={t('form.browseCatalogue')}
+        onPress={() => {
+          closePicker();
+          router.push('/catalogue');
+        }}
+      />
+      {lure && (
+        <ListRow
+          icon="close"
+          tone="neutral"
+          title={t('form.noLure')}
+          isSelected={false}
+          onPress={() => selectLure(null)}
+        />
+      )}
+    </>
+  );
+
+  return (
+    <>
+      <PickerField
+        label={t('form.lure')}
+        value={lure?.name ?? null}
+        placeholder={t('form.chooseLure')}
+        icon="hook"
+        leading={lure?.lureTypeId && <CatchLureIllustration lure={lure} width={51} />}
+        onPress={() => setIsPickerOpen(true)}
+      />
+      <ListSheet
+        isOpen={isPickerOpen}
+        title={t('form.chooseLure')}
+        data={matchingItems}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => (
+          <ListRow
+            title={item.name}
+            subtitle={item.color || undefined}
+            leading={<CatchLureIllustration lure={item} width={72} />}
+            isSelected={item.id === tackleItemId}
+            onPress={() => selectLure(toCatchLure(item), item.id)}
+          />
+        )}
+        ListFooterComponent={otherChoices}
+        onClose={closePicker}
+      >
+        <SearchField placeholder={t('form.searchLures')} value={query} onChangeText={setQuery} />
+        {records.length === 0 && (
+          <Notice icon="toolbox-outline" message={t('form.emptyTackleBox')} />
+        )}
+      </ListSheet>
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findSpecies } from '../../data/species';
+import { parseMeasurements } from '../../domain/catchForm/measurements';
+import { estimateWeightKg } from '../../domain/species';
+import { formatQuantity, getUnitSymbol } from '../../domain/units';
+import type { CatchFormState } from '../../hooks/catches/useCatchForm';
+import { Row } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { NumberField, PUNCTUATED_KEYBOARD } from './NumberField';
+
+export function SizeFields({
+  form,
+}: {
+  form: CatchFormState;
+  photoUri: string | null;
+}): ReactElement {
+  const { t } = useTranslation('catches');
+  const { units, speciesId, isLengthEstimated } = form.values;
+  const species = findSpecies(speciesId);
+  const { lengthCm, weightKg } = parseMeasurements(form.values);
+  const canEstimateWeight =
+    species &&
+    weightKg === null &&
+    lengthCm !== null &&
+    lengthCm > 0 &&
+    lengthCm <= species.maxLengthCm;
+
+  return (
+    <Section title={t('form.size')}>
+      <NumberField
+        form={form}
+        name="length"
+        label={t('form.length')}
+        suffix={getUnitSymbol('length', units)}
+        keyboardType={units === 'imperial' ? PUNCTUATED_KEYBOARD : 'decimal-pad'}
+        hint={isLengthEstimated ? t('form.lengthEstimated') : undefined}
+        onChangeText={(length) => form.changeValues({ length, isLengthEstimated: false })}
+      />
+      <Row gap="md" align="flex-start">
+        <NumberField
+          isFlexible
+          form={form}
+          name="weight"
+          label={t('form.weight')}
+          suffix={getUnitSymbol('weight', units)}
+        />
+        {units === 'imperial' && (
+          <NumberField
+            isFlexible
+            form={form}
+            name="ounces"
+            label={t('form.ounces')}
+            suffix={t('form.ouncesSymbol')}
+          />
+        )}
+      </Row>
+      {canEstimateWeight && (
+        <Text variant="caption" color="textMuted">
+          {t('form.weightEstimate', {
+            weight: formatQuantity('weight', estimateWeightKg(species, lengthCm), units),
+          })}
+        </Text>
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,54 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { findSpecies } from '../../data/species';
+import { getCatchDayNumber, type Catch } from '../../domain/catches';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useSpots } from '../../hooks/useRecords';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { CatchLureIllustration } from './CatchLureIllustration';
+
+/** When, with what and where a fish was caught, with links to its spot and species. */
+export function CatchFacts({ record }: { record: Catch }): ReactElement {
+  const { t } = useTranslation('catches');
+  const { formatDay, formatTime } = useFormatters();
+  const spot = useSpots().recordsById.get(record.spotId ?? '');
+  const species = findSpecies(record.speciesId);
+  const { lure } = record;
+
+  return (
+    <Card isFlush>
+      <ListRow
+        icon="clock-outline"
+        title={formatDay(getCatchDayNumber(record))}
+        subtitle={formatTime(record.caughtAt, record.utcOffsetMinutes)}
+      />
+      {lure && (
+        <ListRow
+          icon="hook"
+          title={lure.name}
+          subtitle={lure.color || undefined}
+          trailing={lure.lureTypeId && <CatchLureIllustration lure={lure} width={66} />}
+        />
+      )}
+      {spot && (
+        <ListRow
+          icon="map-marker-outline"
+          title={spot.name}
+          subtitle={t('detail.spotHint')}
+          onPress={() => router.dismissTo({ pathname: '/spots', params: { spotId: spot.id } })}
+        />
+      )}
+      {species && (
+        <ListRow
+          icon="fish"
+          title={t('detail.aboutSpecies')}
+          subtitle={species.scientificName}
+          onPress={() => router.push(`/species/${species.id}`)}
+        />
+      )}
+    </Card>
+  );
+}

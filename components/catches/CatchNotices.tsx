@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { hasSpecies } from '../../domain/catchForm/formValues';
+import type { Catch } from '../../domain/catches';
+import { useRecords } from '../../hooks/useRecords';
+import { useStores } from '../../hooks/useStores';
+import { reportError } from '../../services/reportError';
+import { retryFailedRecords } from '../../services/sync/uploadChanges';
+import { Notice } from '../ui/Notice';
+
+/** What is still to be done about a catch: its identification and its sync. */
+export function CatchNotices({ record }: { record: Catch }): ReactElement {
+  const { t } = useTranslation(['catches', 'identify', 'common']);
+  const { catches, identifications } = useStores();
+  const isQueued = useRecords(identifications).recordsById.has(record.id);
+  const needsSpecies = !hasSpecies(record);
+
+  return (
+    <>
+      {needsSpecies && isQueued && (
+        <Notice icon="cloud-clock-outline" message={t('identify:status.queued')} />
+      )}
+      {needsSpecies && !isQueued && (
+        <Notice
+          tone="trophy"
+          icon="help-circle-outline"
+          title={t('detail.nameFishTitle')}
+          message={t('detail.nameFishMessage')}
+          action={{
+            label: t('form.chooseSpecies'),
+            onPress: () => router.push(`/catch/${record.id}/edit`),
+          }}
+        />
+      )}
+      {record.syncFailureReason && (
+        <Notice
+          tone="danger"
+          icon="cloud-alert"
+          message={t(`sync.${record.syncFailureReason}`)}
+          action={{
+            label: t('common:retry'),
+            onPress: () => retryFailedRecords(catches).catch(reportError),
+          }}
+        />
+      )}
+    </>
+  );
+}

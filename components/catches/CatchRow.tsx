@@ -1,0 +1,89 @@
+import { Image } from 'expo-image';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import type { Catch } from '../../domain/catches';
+import { useCatchImage } from '../../hooks/catches/useCatchImage';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useHasPainted } from '../../hooks/useHasPainted';
+import { useSpots } from '../../hooks/useRecords';
+import { SpeciesIllustration } from '../species/SpeciesIllustration';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Layout';
+import { Text } from '../ui/Text';
+import { SyncBadge } from './SyncBadge';
+
+const THUMBNAIL_SIZE = 76;
+
+interface CatchRowProps {
+  record: Catch;
+  /** Defaults to opening the catch. */
+  onPress?(): void;
+}
+
+export const CatchRow = memo(function CatchRow({ record, onPress }: CatchRowProps): ReactElement {
+  const { t } = useTranslation('catches');
+  const { formatSpeciesName, formatTime, formatQuantity } = useFormatters();
+  const image = useCatchImage(record);
+  const hasPainted = useHasPainted();
+  const spot = useSpots().recordsById.get(record.spotId ?? '');
+  const { lengthCm, weightKg, syncState } = record;
+  const length = lengthCm === null ? null : formatQuantity('length', lengthCm);
+  const details = [
+    formatTime(record.caughtAt, record.utcOffsetMinutes),
+    record.lure?.name ?? spot?.name,
+  ];
+
+  return (
+    <Card
+      isFlush
+      style={styles.row}
+      onPress={onPress ?? (() => router.push(`/catch/${record.id}`))}
+    >
+      <View aria-hidden style={styles.thumbnail}>
+        {image && <Image source={image} recyclingKey={record.id} style={StyleSheet.absoluteFill} />}
+        {!image && hasPainted && (
+          <SpeciesIllustration speciesId={record.speciesId} width={THUMBNAIL_SIZE - spacing.xs} />
+        )}
+      </View>
+      <Column isFlexible gap="xxs">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatSpeciesName(record)}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {details.filter(Boolean).join(' · ')}
+        </Text>
+        <Row isWrapping gap="xs" style={styles.badges}>
+          {length && (
+            <Badge
+              tone="primary"
+              label={
+                record.lengthSource === 'estimated' ? t('detail.aboutLength', { length }) : length
+              }
+            />
+          )}
+          {weightKg !== null && <Badge tone="data" label={formatQuantity('weight', weightKg)} />}
+          {syncState !== 'local' && <SyncBadge syncState={syncState} />}
+        </Row>
+      </Column>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceHighest,
+    overflow: 'hidden',
+  },
+  badges: { marginTop: spacing.xxs },
+});

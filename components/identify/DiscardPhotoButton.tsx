@@ -1,0 +1,34 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDiscardRequest } from '../../hooks/identify/useDiscardRequest';
+import { navigateBack } from '../../hooks/navigateBack';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
+import { IconButton } from '../ui/IconButton';
+
+/** The header action of a result screen. Going back instead keeps the photo for later. */
+export function DiscardPhotoButton({ requestId }: { requestId: string }): ReactElement {
+  const { t } = useTranslation(['identify', 'common']);
+  const discardRequest = useDiscardRequest();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="trash-can-outline"
+        label={t('unfinished.discard')}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title={t('unfinished.discard')}
+        message={t('unfinished.discardMessage')}
+        confirmLabel={t('common:delete')}
+        onConfirm={() => {
+          discardRequest(requestId);
+          navigateBack();
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

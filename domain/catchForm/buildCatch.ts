@@ -1,0 +1,75 @@
+import { createCatch, createCatchTime, getCatchPosition, type Catch } from '../catches';
+import { UNKNOWN_CONDITIONS } from '../conditions';
+import { roundPosition, type Position } from '../position';
+import { markEdited } from '../records';
+import type { Spot } from '../spots';
+import { MINUTE_MS } from '../time';
+import { pickCopiedFields, type CatchFormValues } from './formValues';
+import { parseMeasurements } from './measurements';
+
+/** The longest time between a catch and a position fix for which the fix describes the catch. */
+const MAX_FIX_AGE_MS = 30 * MINUTE_MS;
+
+export interface CatchFormContext {
+  userId: string;
+  time: number;
+  spotsById: ReadonlyMap<string, Spot>;
+  /** The stored catch, when the form edits one. */
+  existingCatch?: Catch;
+}
+
+export function isFixCurrent(fixTime: number, caughtAt: number | null): boolean {
+  return caughtAt !== null && Math.abs(fixTime - caughtAt) <= MAX_FIX_AGE_MS;
+}
+
+/** Returns the catch that values describe. It may be saved only if validateCatchForm passes. */
+export function buildCatch(values: CatchFormValues, context: CatchFormContext): Catch {
+  const { userId, time, existingCatch } = context;
+  const { id, timeZone } = values;
+  const caughtAt = values.caughtAt ?? time;
+  const base = existingCatch
+    ? markEdited(existingCatch, time)
+    : createCatch({ id, userId, caughtAt, timeZone, updatedAt: time });
+
+  const spot = context.spotsById.get(values.spotId ?? '');
+  const newSpot = spot?.id === base.spotId ? undefined : spot;
+  const position = newSpot ?? getOwnPosition(values);
+  const measurements = parseMeasurements(values, existingCatch);
+  const lengthSource = values.isLengthEstimated ? 'estimated' : 'measured';
+  const isWeatherValid = existingCatch && isWeatherUnchanged(existingCatch, caughtAt, position);
+  const sharedArea = position ? roundPosition(position) : values.sharedArea;
+
+  return {
+    ...base,
+    ...pickCopiedFields(values),
+    ...measurements,
+    ...createCatchTime(caughtAt, timeZone),
+    lengthSource: measurements.lengthCm === null ? null : lengthSource,
+    mediaKey: values.photoKey === base.photoKey ? base.mediaKey : null,
+    sharedArea: values.shared ? sharedArea : null,
+    spotId: spot?.id ?? null,
+    lat: position?.lat ?? null,
+    lon: position?.lon ?? null,
+    conditions: {
+      ...(isWeatherValid ? base.conditions : UNKNOWN_CONDITIONS),
+      waterClarity: newSpot?.clarity ?? base.conditions.waterClarity,
+    },
+    needsConditions: isWeatherValid ? base.needsConditions : position !== null,
+  };
+}
+
+function getOwnPosition({ position, deviceFix, caughtAt }: CatchFormValues): Position | null {
+  if (position) return position;
+  return deviceFix && isFixCurrent(deviceFix.time, caughtAt) ? deviceFix.position : null;
+}
+
+/** Weather is looked up for a 0.1° area, so a move within one area leaves it valid. */
+function isWeatherUnchanged(stored: Catch, caughtAt: number, position: Position | null): boolean {
+  if (caughtAt !== stored.caughtAt) return false;
+  if (!position) return true;
+  const storedPosition = getCatchPosition(stored);
+  // An imported or downloaded catch has no position. Giving it one keeps the weather that it has.
+  if (!storedPosition) return stored.conditions.airTempC !== null;
+  const [area, storedArea] = [roundPosition(position), roundPosition(storedPosition)];
+  return area.lat === storedArea.lat && area.lon === storedArea.lon;
+}

@@ -1,0 +1,59 @@
+import { useState } from 'react';
+
+import {
+  NEW_DRAFT_ID,
+  toFormValues,
+  type CatchFormValues,
+} from '../../domain/catchForm/formValues';
+import { prefillCatchForm, type CatchHints } from '../../domain/catchForm/prefill';
+import { useCurrentPlace } from '../today/useCurrentPlace';
+import { useServices } from '../useServices';
+import { useSettings } from '../useSettings';
+import { useStores } from '../useStores';
+
+export interface CatchFormSource extends CatchHints {
+  /** The id of the catch to edit, or of the identification request that the new catch takes. */
+  catchId?: string;
+}
+
+export interface CatchFormStart {
+  draftId: string;
+  isEditing: boolean;
+  /** The form before the angler changes anything. */
+  defaultValues: CatchFormValues;
+  draftValues: CatchFormValues | null;
+}
+
+/** Reads, once, what a form starts from. The record stores must have loaded. */
+export function useCatchFormStart({ catchId, ...hints }: CatchFormSource): CatchFormStart {
+  const { createId, locale } = useServices();
+  const stores = useStores();
+  const { units } = useSettings();
+  const anglerPosition = useCurrentPlace();
+
+  const [start] = useState((): CatchFormStart => {
+    const catches = stores.catches.getState();
+    const draftId = catchId ?? NEW_DRAFT_ID;
+    const draft = stores.drafts.getState().recordsById.get(draftId);
+    const existingCatch = catches.recordsById.get(draftId);
+    // A draft outlives its save if the app is killed between the two writes.
+    const isDraftSaved = draft && !existingCatch && catches.recordsById.has(draft.values.id);
+    const draftValues = draft && !isDraftSaved ? draft.values : null;
+    const formUnits = draftValues?.units ?? units;
+
+    const defaultValues = existingCatch
+      ? toFormValues(existingCatch, formUnits)
+      : prefillCatchForm(hints, {
+          id: catchId ?? createId(),
+          time: Date.now(),
+          timeZone: locale.getTimeZone(),
+          units: formUnits,
+          anglerPosition,
+          catches: catches.records,
+          spotsById: stores.spots.getState().recordsById,
+          tackleItemsById: stores.tackleItems.getState().recordsById,
+        });
+    return { draftId, isEditing: existingCatch !== undefined, defaultValues, draftValues };
+  });
+  return start;
+}
