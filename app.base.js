@@ -4,13 +4,22 @@ const LOCATION_REASON =
 const PHOTOS_REASON = 'Riffle opens the photos you choose, to identify your fish and lures.';
 const SAVE_PHOTOS_REASON = 'Riffle saves a catch photo to your library when you ask it to.';
 const BACKGROUND_COLOR = '#07111F';
+const WIDGET = {
+  name: 'BiteOutlook',
+  description: 'The bite score and conditions where you fish.',
+};
 
 /**
  * Returns the Expo configuration that the release and the development build share.
  *
  * @returns {import('expo/config').ExpoConfig}
  */
-module.exports = function createBaseConfig({ applicationId, androidMapsApiKey, extra }) {
+module.exports = function createBaseConfig({
+  applicationId,
+  androidMapsApiKey,
+  passkeyDomain,
+  extra,
+}) {
   return {
     name: 'Riffle',
     description: 'AI Fishing Companion',
@@ -23,7 +32,11 @@ module.exports = function createBaseConfig({ applicationId, androidMapsApiKey, e
     backgroundColor: BACKGROUND_COLOR,
     icon: require.resolve('./assets/icon.png'),
     extra,
-    ios: { bundleIdentifier: applicationId, usesAppleSignIn: true },
+    ios: {
+      bundleIdentifier: applicationId,
+      usesAppleSignIn: true,
+      associatedDomains: passkeyDomain ? [`webcredentials:${passkeyDomain}`] : undefined,
+    },
     android: {
       package: applicationId,
       // Automatic cloud backup would copy spots and catch positions off the phone.
@@ -83,6 +96,35 @@ module.exports = function createBaseConfig({ applicationId, androidMapsApiKey, e
         },
       ],
       ['react-native-maps', { androidGoogleMapsApiKey: androidMapsApiKey }],
+      [
+        'expo-widgets',
+        {
+          widgets: [
+            {
+              ...WIDGET,
+              displayName: 'Bite outlook',
+              ios: { supportedFamilies: ['systemSmall', 'systemMedium'] },
+            },
+          ],
+        },
+      ],
+      [
+        'react-native-android-widget',
+        {
+          widgets: [
+            {
+              ...WIDGET,
+              label: 'Bite outlook',
+              minWidth: '180dp',
+              minHeight: '130dp',
+              targetCellWidth: 4,
+              targetCellHeight: 2,
+              resizeMode: 'horizontal',
+              updatePeriodMillis: 1_800_000,
+            },
+          ],
+        },
+      ],
       [require.resolve('./plugins/withAsyncStorageSize'), { sizeMb: 512 }],
     ],
   };

@@ -9,6 +9,7 @@ function readVariable(name) {
 module.exports = createBaseConfig({
   applicationId: readVariable('APPLICATION_ID'),
   androidMapsApiKey: readVariable('ANDROID_MAPS_API_KEY'),
+  passkeyDomain: process.env.PASSKEY_DOMAIN,
   extra: {
     firebaseOptions: {
       apiKey: readVariable('FIREBASE_API_KEY'),
@@ -16,5 +17,12 @@ module.exports = createBaseConfig({
       projectId: readVariable('FIREBASE_PROJECT_ID'),
     },
     functionsUrl: readVariable('FUNCTIONS_URL'),
+    signIn: {
+      hasAppleSignIn: process.env.APPLE_SIGN_IN === 'true',
+      googleClientIds: {
+        ios: process.env.GOOGLE_IOS_CLIENT_ID,
+        android: process.env.GOOGLE_ANDROID_CLIENT_ID,
+      },
+    },
   },
 });

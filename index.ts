@@ -6,16 +6,18 @@ import type { FirebaseOptions } from 'firebase/app';
 import { getFirestore } from 'firebase/firestore';
 
 import { createRoot } from './createRoot';
+import { createRemoteServices } from './services/createRemoteServices';
 import { createDeviceServices } from './services/device/createDeviceServices';
 import { createPersistentAuth } from './services/device/createPersistentAuth';
+import { createSignInProviders, type ProviderSettings } from './services/device/signInProviders';
 import { createFirebaseClient } from './services/firebase';
-import { createFirestoreNotifier } from './services/community/createFirestoreNotifier';
-import { createFunctionMediaStore } from './services/media/createFunctionMediaStore';
+import { NWS_URL } from './services/weather/createWeatherService';
 
 /** The values that app.config.js reads from the environment. */
 interface ReleaseSettings {
   firebaseOptions: FirebaseOptions;
   functionsUrl: string;
+  signIn: ProviderSettings;
 }
 
 const settings = Constants.expoConfig?.extra as ReleaseSettings;
@@ -30,8 +32,8 @@ const firebase = createFirebaseClient({
 registerRootComponent(
   createRoot({
     ...device,
-    firebase,
-    mediaStore: createFunctionMediaStore(firebase, device.photoFiles),
-    notifier: createFirestoreNotifier(firebase),
+    ...createRemoteServices(firebase, device.photoFiles, NWS_URL),
+    signInProviders: createSignInProviders(settings.signIn),
+    billing: null,
   }),
 );

@@ -7,6 +7,10 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
+    // supercluster and kdbush are ES modules, so they join the packages that the preset transforms.
+    transformIgnorePatterns: require(
+      `jest-expo/${platform}/jest-preset`,
+    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(supercluster|kdbush|')),
     resolver: './tests/support/jestResolver.js',
     setupFiles: ['./tests/support/jestSetup.js'],
   })),

@@ -5,6 +5,7 @@ export const colors = {
   surface: '#0D1A2D',
   surfaceRaised: '#122036',
   surfaceHighest: '#172845',
+  surfaceSelected: '#0B323D',
   border: 'rgba(255,255,255,0.08)',
   borderStrong: 'rgba(255,255,255,0.18)',
   scrim: 'rgba(3,8,16,0.72)',

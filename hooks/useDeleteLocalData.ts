@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { EMPTY_PLACE_SELECTION } from '../domain/currentPlace';
 import { listKeys } from '../services/storage/keyValueStorage';
 import { removeUnusedPhotos } from '../services/storage/removeUnusedPhotos';
 import { useServices } from './useServices';
@@ -14,6 +15,9 @@ export function useDeleteLocalData(): (uid: string) => Promise<void> {
       await session.switchAccount(null);
       const keys = await listKeys(storage, `${uid}/`);
       if (keys.length > 0) await storage.multiRemove(keys);
+      const { placeSelection, weatherCache } = session.getState().stores;
+      await placeSelection.update(EMPTY_PLACE_SELECTION);
+      await weatherCache.update({ reports: [] });
       await removeUnusedPhotos(storage, photoFiles);
     },
     [session, storage, photoFiles],

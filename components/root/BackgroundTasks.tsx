@@ -1,6 +1,16 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { useProfileSync } from '../../hooks/account/useProfileSync';
+import { useReceiptSync } from '../../hooks/account/useReceiptSync';
+import { useIdentificationQueue } from '../../hooks/identify/useIdentificationQueue';
+import { useSpotDeletionRecovery } from '../../hooks/spots/useSpotDeletionRecovery';
+import { useConditionsBackfill } from '../../hooks/today/useConditionsBackfill';
+import { useDevicePositionUpdates } from '../../hooks/today/useDevicePositionUpdates';
+import { useWidgetUpdates } from '../../hooks/today/useWidgetUpdates';
 import { useAccountObserver } from '../../hooks/useAccountObserver';
+import { useStorageCleanup } from '../../hooks/useStorageCleanup';
+import { useSync } from '../../hooks/useSync';
+import { NotificationBanner } from '../community/NotificationBanner';
 
 /** Leaves the JavaScript thread and storage to the first screen. */
 const START_DELAY_MS = 400;
@@ -15,7 +25,16 @@ export function BackgroundTasks(): ReactElement | null {
   return hasStarted ? <RunningTasks /> : null;
 }
 
-function RunningTasks(): null {
+function RunningTasks(): ReactElement {
   useAccountObserver();
-  return null;
+  useIdentificationQueue();
+  useSync();
+  useProfileSync();
+  useReceiptSync();
+  useDevicePositionUpdates();
+  useConditionsBackfill();
+  useWidgetUpdates();
+  useSpotDeletionRecovery();
+  useStorageCleanup();
+  return <NotificationBanner />;
 }

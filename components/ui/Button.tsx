@@ -15,7 +15,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'trophy';
+type ButtonVariant = 'primary' | 'secondary' | 'plain' | 'danger' | 'trophy' | 'inverse';
 
 export interface ButtonProps {
   label: string;
@@ -35,6 +35,7 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   plain: 'primary',
   danger: 'danger',
   trophy: 'onPrimary',
+  inverse: 'background',
 };
 
 export function Button({
@@ -102,4 +103,5 @@ const styles = StyleSheet.create({
   plain: { minHeight: MIN_TOUCH_SIZE },
   danger: { backgroundColor: colors.dangerTint },
   trophy: { backgroundColor: colors.trophy },
+  inverse: { backgroundColor: colors.text },
 });

@@ -11,14 +11,17 @@ import { camera } from '../../services/device/camera';
 import { encodePhoto } from '../../services/device/encodePhoto';
 import { locale } from '../../services/device/locale';
 import { location } from '../../services/device/location';
+import { createPasskeyProvider } from '../../services/device/passkeys';
 import type { DeviceServices } from '../../services/types';
 import { LOOPBACK_HOST } from '../addresses';
 import { createDevServices } from '../createDevServices';
 import { createEmulatorClient } from '../createEmulatorClient';
+import { createFakeWidget } from '../fakes/createFakeWidget';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { createBrowserNetwork } from './createBrowserNetwork';
 import { DateTimePicker } from './DateTimePicker';
 import { gallery } from './gallery';
+import { MapView } from './map/MapView';
 import { openPhotoFiles } from './openPhotoFiles';
 
 // Bottom sheets call this React Native API, which react-native-web lacks.
@@ -35,6 +38,9 @@ async function startPreview(): Promise<void> {
     gallery,
     haptics: { playTap: () => undefined, playSuccess: () => undefined },
     locale,
+    passkeys: createPasskeyProvider(),
+    widget: createFakeWidget(),
+    MapView,
     DateTimePicker,
     encodePhoto,
     createId: () => crypto.randomUUID(),

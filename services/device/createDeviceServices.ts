@@ -9,9 +9,12 @@ import { encodePhoto } from './encodePhoto';
 import { haptics } from './haptics';
 import { locale } from './locale';
 import { location } from './location';
+import { MapView } from './MapView';
 import { createNetworkMonitor } from './network';
+import { createPasskeyProvider } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { pickPhoto } from './pickPhoto';
+import { createWidgetService } from './widget/createWidgetService';
 
 export function createDeviceServices(): DeviceServices {
   return {
@@ -23,6 +26,9 @@ export function createDeviceServices(): DeviceServices {
     gallery: { pickPhoto, addPhoto },
     haptics,
     locale,
+    passkeys: createPasskeyProvider(),
+    widget: createWidgetService(),
+    MapView,
     DateTimePicker,
     encodePhoto,
     createId: randomUUID,

@@ -1,7 +1,7 @@
 import type { CatchDraft } from '../../domain/catchForm/formValues';
 import type { Catch } from '../../domain/catches';
 import type { IdentificationRequest } from '../../domain/identificationRequests';
-import type { Tombstone } from '../../domain/records';
+import type { StoredRecord, Tombstone } from '../../domain/records';
 import type { Spot } from '../../domain/spots';
 import type { TackleItem } from '../../domain/tackle';
 import type { RecordKind } from './recordStorage';
@@ -48,5 +48,20 @@ const identifications: RecordKind<IdentificationRequest> = {
   compare: (a, b) => b.createdAt - a.createdAt,
 };
 
+/** The ids of spots whose deletion has begun, so that it resumes after the app is killed. */
+const spotDeletions: RecordKind<StoredRecord> = {
+  name: 'spotDeletions',
+  fieldTypes: {},
+  compare: () => 0,
+};
+
 /** Every kind of local record. Each is listed newest first. */
-export const RECORD_KINDS = { catches, spots, tackleItems, tombstones, drafts, identifications };
+export const RECORD_KINDS = {
+  catches,
+  spots,
+  spotDeletions,
+  tackleItems,
+  tombstones,
+  drafts,
+  identifications,
+};

@@ -1,6 +1,7 @@
 import { splitIntoBatches } from '../../domain/batches';
+import { DAY_MS } from '../../domain/time';
 import type { PhotoFiles } from '../photoFiles';
-import type { KeyValueStorage } from './keyValueStorage';
+import { DEVICE_ID, getValueKey, type KeyValueStorage } from './keyValueStorage';
 import { READ_BATCH_SIZE } from './recordStorage';
 
 // Matching the raw text covers every kind of record, and damaged records too.
@@ -24,4 +25,16 @@ export async function removeUnusedPhotos(
     }
   }
   for (const photoKey of unusedPhotoKeys) await photoFiles.remove(photoKey);
+}
+
+/** Calls removeUnusedPhotos, which reads all of storage, at most once a day. */
+export async function removeUnusedPhotosDaily(
+  storage: KeyValueStorage,
+  photoFiles: PhotoFiles,
+  time: number,
+): Promise<void> {
+  const key = getValueKey(DEVICE_ID, 'photosCleanedAt');
+  if (time - Number(await storage.getItem(key)) < DAY_MS) return;
+  await removeUnusedPhotos(storage, photoFiles);
+  await storage.multiSet([[key, String(time)]]);
 }

@@ -9,6 +9,9 @@ import { createDevServices } from '../../dev/createDevServices';
 import { createEmulatorClient } from '../../dev/createEmulatorClient';
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork';
 import { createFakeNotifier } from '../../dev/fakes/createFakeNotifier';
+import { createFakePlaces } from '../../dev/fakes/createFakePlaces';
+import { createFakeWeather } from '../../dev/fakes/createFakeWeather';
+import { createFakeWidget } from '../../dev/fakes/createFakeWidget';
 import { createMemoryPhotoFiles } from '../../dev/fakes/createMemoryPhotoFiles';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { SAMPLE_POSITION, SAMPLE_TIME_ZONE } from '../../dev/seed/createSampleRecords';
@@ -69,6 +72,9 @@ export function createTestServices(options = {}) {
       getUnitSystem: () => 'imperial',
       uses24HourClock: () => true,
     },
+    passkeys: null,
+    widget: createFakeWidget(),
+    MapView: () => null,
     DateTimePicker,
     encodePhoto: async (uri) => uri,
     createId: randomUUID,
@@ -78,5 +84,10 @@ export function createTestServices(options = {}) {
     appName: randomUUID(),
     createAuth: (app) => initializeAuth(app, { persistence: inMemoryPersistence }),
   });
-  return { ...createDevServices(device, firebase), notifier: createFakeNotifier() };
+  return {
+    ...createDevServices(device, firebase),
+    notifier: createFakeNotifier(),
+    places: createFakePlaces(),
+    weather: createFakeWeather(),
+  };
 }

@@ -1,11 +1,13 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
 
-/** Deletes the identification uploads and rate-limit windows that expired before time. */
+/** Deletes the short-lived documents that expired before time. */
 export async function deleteExpiredDocuments(firestore: Firestore, time: number): Promise<void> {
   const queries = [
     firestore.collection('uploads').where('expiresAt', '<', time),
     firestore.collection('rateLimits').where('expiresAt', '<', time),
+    firestore.collection('signInCodes').where('expiresAt', '<', time),
+    firestore.collection('passkeyChallenges').where('expiresAt', '<', time),
   ];
   const writer = firestore.bulkWriter();
   for (const query of queries) {

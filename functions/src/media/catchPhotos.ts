@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, Timestamp } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 
 import { getMediaKey } from '../../../domain/media';
@@ -41,6 +41,20 @@ export async function removeCatchPhoto(
   key: string,
 ): Promise<void> {
   await getOwnedReference(firestore, uid, key).delete();
+}
+
+/** Deletes the photo that a catch stopped using at releasedAt, unless it was uploaded again since. */
+export async function removeReleasedPhoto(
+  firestore: Firestore,
+  uid: string,
+  key: string,
+  releasedAt: Timestamp,
+): Promise<void> {
+  const reference = getOwnedReference(firestore, uid, key);
+  await firestore.runTransaction(async (transaction) => {
+    const { updateTime } = await transaction.get(reference);
+    if (updateTime && updateTime < releasedAt) transaction.delete(reference);
+  });
 }
 
 /** Returns the JPEG to its owner, and to others only while a visible post uses it. */

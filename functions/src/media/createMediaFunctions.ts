@@ -1,6 +1,8 @@
 import type { Response } from 'express';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
+import type { CloudFunction } from 'firebase-functions/v2';
+import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import {
   HttpsError,
   onRequest,
@@ -9,7 +11,12 @@ import {
 } from 'firebase-functions/v2/https';
 
 import { getCallerAddress } from '../requests/getCallerAddress';
-import { putCatchPhoto, readCatchPhoto, removeCatchPhoto } from './catchPhotos';
+import {
+  putCatchPhoto,
+  readCatchPhoto,
+  removeCatchPhoto,
+  removeReleasedPhoto,
+} from './catchPhotos';
 import { putIdentificationUpload } from './identificationUploads';
 
 export interface MediaDependencies {
@@ -58,7 +65,10 @@ async function handleMediaRequest(
   }
 }
 
-export function createMediaFunctions(dependencies: MediaDependencies): { media: HttpsFunction } {
+export function createMediaFunctions(dependencies: MediaDependencies): {
+  media: HttpsFunction;
+  removeReplacedPhoto: CloudFunction<never>;
+} {
   return {
     media: onRequest({ memory: '1GiB', concurrency: 8 }, async (request, response) => {
       try {
@@ -68,5 +78,13 @@ export function createMediaFunctions(dependencies: MediaDependencies): { media: 
         response.status(error.httpErrorCode.status).json({ error: error.message });
       }
     }),
+    removeReplacedPhoto: onDocumentUpdated(
+      'users/{uid}/catches/{catchId}',
+      async ({ data, params }) => {
+        const key = data?.before.get('fields.mediaKey');
+        if (!data || !key || key === data.after.get('fields.mediaKey')) return;
+        await removeReleasedPhoto(dependencies.firestore, params.uid, key, data.after.updateTime);
+      },
+    ),
   };
 }

@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+
+import { reportError } from '../services/reportError';
+import { reconcileTombstones } from '../services/storage/deleteSyncedRecord';
+import { removeUnusedPhotosDaily } from '../services/storage/removeUnusedPhotos';
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** At app start, finishes interrupted deletions and removes the photos that they left behind. */
+export function useStorageCleanup(): void {
+  const { storage, photoFiles } = useServices();
+  const { catches, tackleItems, tombstones } = useStores();
+
+  useEffect(() => {
+    reconcileTombstones({ kind: 'catches', records: catches, tombstones }).catch(reportError);
+    reconcileTombstones({ kind: 'tackleItems', records: tackleItems, tombstones }).catch(
+      reportError,
+    );
+  }, [catches, tackleItems, tombstones]);
+
+  useEffect(() => {
+    removeUnusedPhotosDaily(storage, photoFiles, Date.now()).catch(reportError);
+  }, [storage, photoFiles]);
+}

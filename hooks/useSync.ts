@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+
+import { createFirestoreRemote } from '../services/sync/createFirestoreRemote';
+import { startSync } from '../services/sync/startSync';
+import { useAccount } from './useAccount';
+import { useServices } from './useServices';
+import { useStores } from './useStores';
+
+/** Keeps the signed-in account's catches, photos and tackle in step with the server. */
+export function useSync(): void {
+  const { firebase, network, mediaStore, photoFiles, storage } = useServices();
+  const stores = useStores();
+  const uid = useAccount()?.uid;
+
+  useEffect(() => {
+    if (!uid) return;
+    const remote = createFirestoreRemote(firebase.getFirestore(), uid);
+    const sync = startSync(network, { ...stores, uid, remote, mediaStore, photoFiles, storage });
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') sync.requestRun();
+    });
+    return () => {
+      subscription.remove();
+      sync.stop();
+    };
+  }, [uid, stores, firebase, network, mediaStore, photoFiles, storage]);
+}
