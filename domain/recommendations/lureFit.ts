@@ -1,5 +1,5 @@
 import type { WaterDescription } from '../currentPlace';
-import type { LureCategory, LureType } from '../lures';
+import type { LureCategory, LureCondition, LureType } from '../lures';
 import type { BiteHour } from '../scoring/biteOutlook';
 import { calculateTimeOfDayFit } from '../scoring/speciesScore';
 import type { Species } from '../species';
@@ -13,6 +13,12 @@ const MIN_OVERCAST_PCT = 85;
 /** These categories need a fly rod or a moving boat, which most anglers lack. */
 const SPECIALIST_CATEGORIES: readonly LureCategory[] = ['fly', 'trolling'];
 const SPECIALIST_FACTOR = 0.8;
+const COVER_CONDITIONS: Record<Cover, LureCondition> = {
+  weedy: 'weeds',
+  rocky: 'rocks',
+  wood: 'wood',
+  docks: 'docks',
+};
 
 /** Everything that decides which lure to use. */
 export interface LureContext extends WaterDescription {
@@ -70,7 +76,7 @@ export function suitsClarity(lureType: LureType, clarity: Clarity): boolean {
 
 export function suitsCover(lureType: LureType, cover: Cover): boolean {
   if (cover === 'weedy' || cover === 'wood') return lureType.isWeedless;
-  return lureType.conditions.includes(cover === 'rocky' ? 'rocks' : 'docks');
+  return lureType.conditions.includes(COVER_CONDITIONS[cover]);
 }
 
 /** Returns the traits of the weather in context that lureType is made for, strongest first. */
@@ -104,7 +110,7 @@ export function calculateLureFit(lureType: LureType, context: LureContext): numb
   );
   let fit = Math.max(0, ...speciesFits) + EXTRA_SPECIES_WEIGHT * speciesFits.length;
   if (clarity && suitsClarity(lureType, clarity)) fit += CLARITY_WEIGHT;
-  if (cover && suitsCover(lureType, cover)) fit += COVER_WEIGHT;
+  if (cover && lureType.conditions.includes(COVER_CONDITIONS[cover])) fit += COVER_WEIGHT;
   for (const trait of findWeatherTraits(lureType, context)) fit += TRAIT_WEIGHTS[trait];
   return SPECIALIST_CATEGORIES.includes(lureType.category) ? fit * SPECIALIST_FACTOR : fit;
 }

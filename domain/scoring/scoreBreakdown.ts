@@ -8,12 +8,13 @@ import {
   type SpeciesPick,
 } from './speciesScore';
 
+const NEAR_TEMPERATURE_FIT = 0.85;
 const GOOD_SEASON_FIT = 0.75;
 const FAIR_SEASON_FIT = 0.45;
 
 /** The possible reasons for the points of each term. */
 interface TermOutcomes {
-  temperature: 'idealWater' | 'coldWater' | 'warmWater' | 'unknownWater';
+  temperature: 'idealWater' | 'nearWater' | 'coldWater' | 'warmWater' | 'unknownWater';
   season: 'goodSeason' | 'fairSeason' | 'poorSeason';
   timeOfDay: 'atTwilight' | 'nearTwilight' | 'farFromTwilight' | 'noTwilight';
   clarity: 'preferredClarity' | 'otherClarity' | 'unknownClarity';
@@ -32,8 +33,9 @@ function classifyTemperature(
   { species, fits }: SpeciesPick,
   waterTempC: number | null,
 ): TermOutcomes['temperature'] {
-  if (waterTempC === null) return 'unknownWater';
+  if (waterTempC === null || fits.temperature === null) return 'unknownWater';
   if (fits.temperature === 1) return 'idealWater';
+  if (fits.temperature >= NEAR_TEMPERATURE_FIT) return 'nearWater';
   return waterTempC < species.tempRangeC[0] ? 'coldWater' : 'warmWater';
 }
 

@@ -3,7 +3,11 @@ import { onRequest, type HttpsFunction } from 'firebase-functions/v2/https';
 import { number, object } from 'yup';
 
 import { HOUR_MS } from '../../../domain/time';
-import { FORECAST_PAST_DAY_COUNT, PAST_DAY_COUNTS } from '../../../domain/weather/history';
+import {
+  FORECAST_PAST_DAY_COUNT,
+  PAST_DAY_COUNTS,
+  type PastDayCount,
+} from '../../../domain/weather/history';
 import { enforceRateLimit } from '../rateLimits/enforceRateLimit';
 import { createPublicHandler } from '../requests/createPublicHandler';
 import { getCallerAddress } from '../requests/getCallerAddress';
@@ -18,7 +22,7 @@ const UPSTREAM_RATE_LIMIT = { bucket: 'weather', maxCount: 300, windowMs: HOUR_M
 const requestSchema = object({
   lat: number().required().min(-90).max(90),
   lon: number().required().min(-180).max(180),
-  pastDayCount: number().oneOf(PAST_DAY_COUNTS).default(FORECAST_PAST_DAY_COUNT),
+  pastDayCount: number<PastDayCount>().oneOf(PAST_DAY_COUNTS).default(FORECAST_PAST_DAY_COUNT),
 });
 
 export interface WeatherDependencies {

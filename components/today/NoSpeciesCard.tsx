@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { SpeciesIllustration } from '../species/SpeciesIllustration';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+
+export function NoSpeciesCard(): ReactElement {
+  const { t } = useTranslation('today');
+  return (
+    <Card isFlush gradient="water">
+      <EmptyState
+        illustration={<SpeciesIllustration speciesId={null} width={180} />}
+        title={t('picks.noSpeciesTitle')}
+        message={t('picks.noSpeciesMessage')}
+        action={{
+          label: t('picks.logCatch'),
+          icon: 'plus',
+          onPress: () => router.push('/catch/new'),
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BiteForecast } from '../../hooks/today/useBiteForecast';
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Layout';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { ScoreSheet, type ScoreDetails } from './ScoreSheet';
+import { SpeciesPickRow } from './SpeciesPickRow';
+
+export function SpeciesPicks({ forecast }: { forecast: BiteForecast }): ReactElement {
+  const { t } = useTranslation('today');
+  // details outlives isSheetOpen, so that the sheet keeps its content while it closes.
+  const [details, setDetails] = useState<ScoreDetails | null>(null);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { picks, conditions, weather } = forecast.outlook.currentHour;
+
+  function openSheet(nextDetails: ScoreDetails): void {
+    setDetails(nextDetails);
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <Section title={t(weather ? 'picks.title' : 'picks.titleWithoutWeather')}>
+      <Card isFlush>
+        {picks.map((pick, index) => (
+          <Fragment key={pick.species.id}>
+            {index > 0 && <Divider />}
+            <SpeciesPickRow
+              pick={pick}
+              conditions={conditions}
+              onPressScore={() => openSheet({ pick, conditions })}
+            />
+          </Fragment>
+        ))}
+      </Card>
+      <Text variant="caption" color="textMuted">
+        {t(forecast.isFromOwnCatches ? 'picks.fromOwnCatches' : 'picks.hint')}
+      </Text>
+      {details && (
+        <ScoreSheet {...details} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BiteForecast } from '../../hooks/today/useBiteForecast';
+import { useHasPainted } from '../../hooks/useHasPainted';
+import { Card } from '../ui/Card';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { BiteCard } from './BiteCard';
+import { CurrentConditions } from './CurrentConditions';
+import { LureRecommendations } from './LureRecommendations';
+import { NoSpeciesCard } from './NoSpeciesCard';
+import { HazardNotice, IceNotice } from './SafetyNotices';
+import { SolunarCard } from './SolunarCard';
+import { SpeciesPicks } from './SpeciesPicks';
+import { SpotSelector } from './SpotSelector';
+import { WeatherAge } from './WeatherAge';
+
+interface TodayContentProps {
+  forecast: BiteForecast;
+  onPressSpot(): void;
+}
+
+/** Mounts children one frame later. Nesting it spreads the illustrations over several frames. */
+function AfterPaint({ children }: { children: ReactNode }): ReactNode {
+  return useHasPainted() ? children : null;
+}
+
+function PlanningSection({ forecast: { place, time } }: { forecast: BiteForecast }): ReactElement {
+  const { t } = useTranslation('today');
+  return (
+    <Section title={t('planning.title')}>
+      <SolunarCard position={place} time={time} />
+      <Card isFlush>
+        <ListRow
+          icon="radar"
+          tone="data"
+          title={t('planning.forecastMap')}
+          subtitle={t('planning.forecastMapHint')}
+          onPress={() => router.push(`/forecast?lat=${place.lat}&lon=${place.lon}`)}
+        />
+      </Card>
+      <Text isCentered variant="caption" color="textMuted">
+        {t('planning.note')}
+      </Text>
+    </Section>
+  );
+}
+
+export function TodayContent({ forecast, onPressSpot }: TodayContentProps): ReactElement {
+  const { currentHour } = forecast.outlook;
+  const hasSpecies = currentHour.picks.length > 0;
+  return (
+    <>
+      <HazardNotice forecast={forecast} />
+      {hasSpecies ? <BiteCard forecast={forecast} /> : <WeatherAge forecast={forecast} />}
+      <CurrentConditions forecast={forecast} />
+      <IceNotice waterTempC={currentHour.conditions.waterTempC} />
+      {!hasSpecies && <NoSpeciesCard />}
+      <AfterPaint>
+        {hasSpecies && <SpeciesPicks forecast={forecast} />}
+        <AfterPaint>
+          {hasSpecies && <SpotSelector onPressSpot={onPressSpot} />}
+          {hasSpecies && <LureRecommendations hour={currentHour} />}
+          <PlanningSection forecast={forecast} />
+        </AfterPaint>
+      </AfterPaint>
+    </>
+  );
+}

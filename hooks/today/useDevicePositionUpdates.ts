@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+
+import { roundPosition } from '../../domain/position';
+import { getCellKey } from '../../domain/weather/weatherReport';
+import { reportError } from '../../services/reportError';
+import { useIsForeground } from '../useIsForeground';
+import { useServices } from '../useServices';
+import { useStores } from '../useStores';
+import { usePlaceSelection } from './usePlaceSelection';
+
+/** Reads the position on each return to the foreground, unless another place is selected. */
+export function useDevicePositionUpdates(): void {
+  const { location } = useServices();
+  const { placeSelection } = useStores();
+  const { spot, isSpotLoading, searchedPlace } = usePlaceSelection();
+  const isActive = useIsForeground() && !spot && !isSpotLoading && !searchedPlace;
+
+  useEffect(() => {
+    async function updatePosition(): Promise<void> {
+      const position = await location.getPosition();
+      const { devicePosition } = placeSelection.getState().value;
+      if (!position || (devicePosition && getCellKey(devicePosition) === getCellKey(position)))
+        return;
+      await placeSelection.update({ devicePosition: roundPosition(position) });
+    }
+    if (isActive) updatePosition().catch(reportError);
+  }, [isActive, location, placeSelection]);
+}

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import type { WaterDescription } from '../../domain/currentPlace';
+import type { Spot } from '../../domain/spots';
+import { useStores } from '../useStores';
+import { useToast } from '../useToast';
+import { usePlaceSelection } from './usePlaceSelection';
+
+type WaterChange = Partial<Pick<Spot, 'clarity' | 'cover'>>;
+
+/** Returns the water of the selected spot, or the angler's last choice without a spot. */
+export function useWater(): WaterDescription {
+  const selection = usePlaceSelection();
+  const { clarity, cover } = selection.spot ?? selection;
+  return { clarity, cover };
+}
+
+/** Returns a function that saves a change to the selected spot, if there is one. */
+export function useChangeWater(): (change: WaterChange) => void {
+  const { t } = useTranslation();
+  const { spots, placeSelection } = useStores();
+  const { spot } = usePlaceSelection();
+  const showToast = useToast();
+  return (change) => {
+    const write = spot
+      ? spots.update(spot.id, (current) => ({ ...current, ...change, updatedAt: Date.now() }))
+      : placeSelection.update(change);
+    write.catch(() => showToast({ message: t('saveFailed') }));
+  };
+}

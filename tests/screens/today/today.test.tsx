@@ -1,0 +1,130 @@
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+
+import { generateReport } from '../../../dev/fakes/createFakeWeather';
+import { createSampleRecords, SAMPLE_POSITION } from '../../../dev/seed/createSampleRecords';
+import { UNKNOWN_CONDITIONS } from '../../../domain/conditions';
+import { LURE_TYPE_IDS } from '../../../domain/lures';
+import { HOUR_MS } from '../../../domain/time';
+import { createTestServices } from '../../support/createTestServices';
+import { enterText, pressControl, readStoredRecords, renderApp } from '../../support/renderApp';
+
+const WEATHER_FIGURE_PATTERN = /°F|mph|Pressure/;
+
+function openToday(options) {
+  return renderApp('/', createTestServices(options));
+}
+
+function buildCachedState(ageMs) {
+  return {
+    placeSelection: { devicePosition: SAMPLE_POSITION },
+    weatherCache: { reports: [generateReport(SAMPLE_POSITION, Date.now() - ageMs)] },
+  };
+}
+
+async function requestLocationInOnboarding(position) {
+  const services = await openToday({ position, settings: { isOnboarded: false } });
+  for (const name of ['Get started', 'Continue', 'Use my location']) await pressControl(name);
+  return services;
+}
+
+test('allowing location in onboarding opens Today for the rounded position', async () => {
+  const { storage } = await requestLocationInOnboarding(SAMPLE_POSITION);
+
+  expect(await screen.findByText('Near you')).toBeVisible();
+  const selection = JSON.parse(await storage.getItem('device/values/placeSelection'));
+  expect(selection.devicePosition).toEqual({ lat: 44.9, lon: -93.6 });
+});
+
+test('declining location in onboarding leads to place search', async () => {
+  await requestLocationInOnboarding(null);
+
+  await enterText(/lake, river/i, 'minnetonka');
+  await pressControl(/Lake Minnetonka/);
+
+  expect(await screen.findByLabelText('Lake Minnetonka. Change place')).toBeVisible();
+});
+
+test('cached weather paints before the catches or a response arrive', async () => {
+  const services = createTestServices({
+    records: createSampleRecords(3),
+    deviceValues: buildCachedState(HOUR_MS),
+  });
+  services.storage.multiGet = () => new Promise(() => {});
+  services.weather.fetchReport = () => new Promise(() => {});
+
+  await renderApp('/', services);
+
+  expect(await screen.findByTestId('bite-score')).toHaveTextContent(/^\d+$/);
+  expect(screen.getByTestId('weather-source-cache')).toHaveTextContent(/^as of \d\d:\d\d/);
+  expect(screen.queryByText('Stale')).toBeNull();
+});
+
+test('a cache older than six hours is labelled stale', async () => {
+  await openToday({ isOnline: false, deviceValues: buildCachedState(7 * HOUR_MS) });
+
+  expect(await screen.findByText('Stale')).toBeVisible();
+});
+
+test('offline with no cache, there are labelled picks and no weather figures', async () => {
+  await openToday({ isOnline: false });
+
+  expect(await screen.findByText('Picks from season and time')).toBeVisible();
+  expect(screen.getAllByLabelText(/See why$/)).toHaveLength(5);
+  expect(screen.queryAllByText(WEATHER_FIGURE_PATTERN)).toEqual([]);
+});
+
+test('the weather loads on reconnect', async () => {
+  const { network } = await openToday({ isOnline: false });
+  await screen.findByText('You’re offline');
+
+  await act(async () => network.setOnline(true));
+
+  expect(await screen.findByText('Weather data by Open-Meteo.com')).toBeVisible();
+});
+
+test('tapping a score shows five terms that total it', async () => {
+  await openToday({ deviceValues: buildCachedState(0) });
+  const [scoreButton] = await screen.findAllByLabelText(/See why$/);
+  const label = scoreButton.props.accessibilityLabel;
+
+  await pressControl(label);
+
+  const terms = await screen.findAllByText(/^\d+ of \d+$/);
+  const pointTotal = terms.reduce((total, { props }) => total + parseInt(props.children), 0);
+  expect(terms).toHaveLength(5);
+  expect(label).toContain(`scores ${pointTotal} out of 100`);
+});
+
+test('a recommended lure that the angler owns is marked', async () => {
+  const [item] = createSampleRecords(0).tackleItems;
+  const tackleItems = LURE_TYPE_IDS.map((lureTypeId) => ({ ...item, id: lureTypeId, lureTypeId }));
+  await openToday({ records: { tackleItems }, deviceValues: buildCachedState(0) });
+
+  const [card] = await screen.findAllByTestId(/^lure-/);
+
+  expect(await within(card).findByText('In your box')).toBeVisible();
+});
+
+test('a catch logged offline gets its conditions on reconnect', async () => {
+  const [record] = createSampleRecords(1).catches;
+  const catches = [{ ...record, conditions: UNKNOWN_CONDITIONS, needsConditions: true }];
+  const services = await openToday({ isOnline: false, position: null, records: { catches } });
+
+  await act(async () => services.network.setOnline(true));
+
+  await waitFor(() =>
+    expect(readStoredRecords(services, 'catches')[0].conditions).toMatchObject({
+      airTempC: expect.any(Number),
+      source: 'primary',
+    }),
+  );
+});
+
+test('the widget’s entries become stale six hours after the weather was fetched', async () => {
+  const { widget } = await openToday({ isOnline: false, deviceValues: buildCachedState(0) });
+
+  await waitFor(() => expect(widget.getTimeline()).toHaveLength(25));
+
+  expect(widget.getTimeline()[5].content.asOf).toMatch(/^as of \d\d:\d\d/);
+  expect(widget.getTimeline()[7].content.asOf).toMatch(/^Stale · as of \d\d:\d\d/);
+});
