@@ -1,0 +1,89 @@
+import type { Place } from '../../../domain/places';
+import { calculateDistanceKm, type Position } from '../../../domain/position';
+import { findCandidateRows, type PlaceIndex } from './placeIndex';
+import { getPlace, getPosition } from './placeTable';
+import { addSynonyms, countDistinctiveLetters, createSearchText, splitWords } from './placeWords';
+
+export const MAX_RESULT_COUNT = 20;
+const MAX_WORD_COUNT = 10;
+
+// A score is the place's prominence (about 3 to 7), plus the name bonuses, minus a distance penalty.
+const COMPLETE_NAME_BONUS = 3;
+const IDENTICAL_NAME_BONUS = 0.3;
+const PENALTY_PER_TENFOLD_DISTANCE = 2.1;
+const NEARBY_DISTANCE_KM = 15;
+
+interface Match {
+  row: number;
+  score: number;
+}
+
+/** One reading of a query: its first words as the name and the remaining words as the area. */
+interface QueryReading {
+  nameWords: string[];
+  areaWords: string[];
+}
+
+/**
+ * Returns the best places for a query such as "minneton" or "mud lake aitkin mn". Each word matches
+ * the start of a word, in any order; trailing words may name the county, state or country.
+ */
+export function searchPlaces(index: PlaceIndex, query: string, origin: Position | null): Place[] {
+  const words = splitWords(query).slice(0, MAX_WORD_COUNT);
+  const matches = words
+    .map((_, last) => ({ nameWords: words.slice(0, last + 1), areaWords: words.slice(last + 1) }))
+    .flatMap((reading) => findBestMatches(index, reading, origin))
+    .sort(compareMatches);
+  const rows = [...new Set(matches.map(({ row }) => row))];
+  return rows.slice(0, MAX_RESULT_COUNT).map((row) => getPlace(index.table, row));
+}
+
+function findBestMatches(
+  index: PlaceIndex,
+  { nameWords, areaWords }: QueryReading,
+  origin: Position | null,
+): Match[] {
+  const { table, nameTexts, letterCounts } = index;
+  const letterCount = countDistinctiveLetters(nameWords);
+  // "lake michigan" is one lake, not every lake in Michigan.
+  if (letterCount === 0 && areaWords.length > 0) return [];
+
+  const isMatchingArea = index.areaTexts.map(createMatcher(areaWords));
+  if (!isMatchingArea.includes(true)) return [];
+
+  const matchesName = createMatcher(nameWords);
+  const queryText = createSearchText(addSynonyms(nameWords));
+  let matches: Match[] = [];
+  let minScore = -Infinity;
+
+  for (const row of findCandidateRows(index, nameWords)) {
+    if (!isMatchingArea[table.areaIndexes[row]!]) continue;
+
+    const completeness = Math.min(letterCount / Math.max(letterCounts[row]!, 1), 1);
+    let score = table.prominences[row]! + COMPLETE_NAME_BONUS * completeness ** 2;
+    // Most rows fail this comparison, which costs far less than the text and distance steps.
+    if (score + IDENTICAL_NAME_BONUS <= minScore || !matchesName(nameTexts[row]!)) continue;
+
+    if (nameTexts[row] === queryText) score += IDENTICAL_NAME_BONUS;
+    if (origin) score -= calculateDistancePenalty(origin, getPosition(table, row));
+    if (score <= minScore) continue;
+
+    matches = [...matches, { row, score }].sort(compareMatches).slice(0, MAX_RESULT_COUNT);
+    minScore = matches[MAX_RESULT_COUNT - 1]?.score ?? -Infinity;
+  }
+  return matches;
+}
+
+function createMatcher(words: readonly string[]): (searchText: string) => boolean {
+  const wordStarts = words.map((word) => ` ${word}`);
+  return (searchText) => wordStarts.every((wordStart) => searchText.includes(wordStart));
+}
+
+function compareMatches(a: Match, b: Match): number {
+  return b.score - a.score;
+}
+
+function calculateDistancePenalty(origin: Position, position: Position): number {
+  const distanceKm = calculateDistanceKm(origin, position);
+  return PENALTY_PER_TENFOLD_DISTANCE * Math.log10(1 + distanceKm / NEARBY_DISTANCE_KM);
+}
