@@ -1,0 +1,41 @@
+import type { Position } from '../../domain/position';
+import { HOUR_MS } from '../../domain/time';
+import { STEP_HOURS } from '../../functions/src/forecast/layerRecipes';
+import type { Variable } from '../../functions/src/forecast/sources';
+import { sampleNoise } from './noise';
+
+const DRIFT_DEGREES_PER_HOUR = 0.25;
+const FRONT_SPACING_DEGREES = 4.5;
+
+/** Returns made-up weather: wavy fronts with storm cells, drifting east. */
+export function generateVariable(variable: Variable, { lat, lon }: Position, time: number): number {
+  const x = lon - (time / HOUR_MS) * DRIFT_DEGREES_PER_HOUR;
+  const airMass = sampleNoise(x / 6, lat / 4.5);
+  const phase = ((x - 0.8 * lat + 6 * airMass) / FRONT_SPACING_DEGREES) * 2 * Math.PI;
+  // From 0 between two fronts to about 1 on a strong one. A positive lead looks east of the front.
+  const getFrontStrength = (lead: number): number =>
+    ((1 + Math.cos(phase - lead)) / 2) * (0.45 + airMass);
+  const cells = sampleNoise(x * 1.9, lat * 2.4);
+
+  const reflectivity = getFrontStrength(0) ** 1.6 * (22 + 82 * cells ** 2) + 24 * cells - 16;
+  const windSpeed = 0.5 + 7 * getFrontStrength(-0.7) + 3.5 * cells;
+
+  switch (variable) {
+    case 'radar_reflectivity':
+      return reflectivity;
+    case 'precipitation':
+      return STEP_HOURS.global * (10 ** (reflectivity / 10) / 200) ** 0.625;
+    case 'cloud_cover':
+      return Math.min(Math.max(115 * getFrontStrength(0) + 130 * cells - 75, 0), 100);
+    case 'cape':
+      return getFrontStrength(0.9) ** 2 * (1200 + 3000 * cells);
+    case 'wind_speed_10m':
+      return windSpeed;
+    case 'wind_u_component_10m':
+      return 0.8 * windSpeed;
+    case 'wind_v_component_10m':
+      return 0.6 * windSpeed;
+    case 'wind_gusts_10m':
+      return windSpeed * (1.2 + 0.7 * cells);
+  }
+}
