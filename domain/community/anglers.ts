@@ -1,3 +1,5 @@
+import type { Catch } from '../catches';
+
 /** The part of a public profile that the community shows. */
 export interface Angler {
   id: string;
@@ -13,8 +15,16 @@ export interface AnglerProfile extends Angler {
   followeeCount: number;
 }
 
-/** An angler to follow, with the species of their newest post. */
 export interface SuggestedAngler extends Angler {
-  speciesId: string | null;
+  latestPost: Pick<Catch, 'speciesId' | 'customSpeciesName'>;
   isNearby: boolean;
+}
+
+/** Returns the first character of each of the first two words, without splitting an emoji. */
+export function getInitials(displayName: string): string {
+  const words = displayName.trim().split(/\s+/, 2);
+  return words
+    .map((word) => Array.from(word)[0])
+    .join('')
+    .toUpperCase();
 }

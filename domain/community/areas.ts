@@ -1,7 +1,7 @@
 import type { LureTypeId } from '../lures';
 import type { Position } from '../position';
 import { getDayNumber } from '../time';
-import { getPostArea, type PostContent, type PostLocation } from './posts';
+import { getPostArea, toKnownLureTypeId, type PostContent, type PostLocation } from './posts';
 
 export const RECENT_DAY_COUNT = 30;
 
@@ -83,7 +83,7 @@ export function rankTactics(activities: AreaActivity[], time: number): Tactic[] 
   const tallies = activities.flatMap((activity) => selectRecentTallies(activity.tallies, time));
   return rankTallies(tallies, (tally) => tally.speciesId).map(({ id, catchCount }) => {
     const speciesTallies = tallies.filter((tally) => tally.speciesId === id);
-    const lureTypes = rankTallies(speciesTallies, (tally) => tally.lureTypeId);
+    const lureTypes = rankTallies(speciesTallies, (tally) => toKnownLureTypeId(tally.lureTypeId));
     return { speciesId: id, catchCount, lureTypes };
   });
 }

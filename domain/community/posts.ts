@@ -1,4 +1,5 @@
 import { getCatchDayNumber, type Catch } from '../catches';
+import { LURE_TYPE_IDS, type LureTypeId } from '../lures';
 import { roundPosition, type Position } from '../position';
 import type { Angler } from './anglers';
 import { getAreaGeohash } from './geohash';
@@ -62,7 +63,13 @@ export function toPostContent(catchRecord: Catch): PostContent {
     weightKg: catchRecord.weightKg,
     waterTempC: catchRecord.waterTempC,
     lure: catchRecord.lure,
-    conditions: catchRecord.conditions,
+    // A post does not display these three values, so it does not carry them.
+    conditions: {
+      ...catchRecord.conditions,
+      windDirectionDeg: null,
+      pressureHpa: null,
+      source: null,
+    },
     caption: catchRecord.caption.trim(),
     mediaKey: catchRecord.mediaKey,
     caughtDay: getCatchDayNumber(catchRecord),
@@ -76,6 +83,11 @@ export function toPostLocation(position: Position): PostLocation {
 
 export function getPostArea({ roundedLat, roundedLon }: PostLocation): Position {
   return { lat: roundedLat, lon: roundedLon };
+}
+
+/** Returns null for a lureTypeId from another angler's app that this version does not know. */
+export function toKnownLureTypeId(lureTypeId: string | null): LureTypeId | null {
+  return LURE_TYPE_IDS.find((id) => id === lureTypeId) ?? null;
 }
 
 /** Returns post as it looks once the reader's like is set to isLiked. */

@@ -1,3 +1,6 @@
+import type { Comment } from './comments';
+import type { Post } from './posts';
+
 /** Content is hidden once this many different users have reported it. */
 export const REPORT_THRESHOLD = 3;
 
@@ -14,4 +17,10 @@ export interface ReportTarget {
 /** Returns an id that is unique across posts and comments. firestore.rules derives the same id. */
 export function getContentId(postId: string, commentId: string | null): string {
   return commentId === null ? postId : `${postId}~${commentId}`;
+}
+
+export function toReportTarget(content: Post | Comment): ReportTarget {
+  return 'postId' in content
+    ? { postId: content.postId, commentId: content.id, authorId: content.userId }
+    : { postId: content.id, commentId: null, authorId: content.userId };
 }

@@ -49,7 +49,7 @@ export async function fetchDocumentsAfter(
 
 /** Runs queries in parallel and concatenates their results. */
 export async function fetchAllDocuments(queries: Query[]): Promise<QueryDocumentSnapshot[]> {
-  const snapshots = await Promise.all(queries.map(getDocsFromServer));
+  const snapshots = await Promise.all(queries.map((eachQuery) => getDocsFromServer(eachQuery)));
   return snapshots.flatMap((snapshot) => snapshot.docs);
 }
 

@@ -33,9 +33,9 @@ export async function fetchSuggestedAnglers(
     firestore,
     firstPostOfEachAuthor.slice(0, MAX_SUGGESTION_COUNT),
   );
-  return authoredPosts.map(({ author, speciesId }) => ({
-    ...author,
-    speciesId,
-    isNearby: nearbyPosts.some((post) => post.userId === author.id),
+  return authoredPosts.map((post) => ({
+    ...post.author,
+    latestPost: post,
+    isNearby: nearbyPosts.some(({ id }) => id === post.id),
   }));
 }

@@ -1,0 +1,41 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import type { Angler } from '../../domain/community/anglers';
+import type { AnglerListState } from '../../hooks/community/useAnglers';
+import { LoadFailure } from './LoadFailure';
+import { AnglerListSkeleton } from './Skeletons';
+
+interface AnglerListProps<Item extends Angler> {
+  state: AnglerListState<Item>;
+  renderAngler(angler: Item): ReactElement;
+  emptyState: ReactElement;
+}
+
+export function AnglerList<Item extends Angler>({
+  state,
+  renderAngler,
+  emptyState,
+}: AnglerListProps<Item>): ReactElement {
+  function renderPlaceholder(): ReactElement {
+    if (state.status === 'loading') return <AnglerListSkeleton />;
+    return state.status === 'ready' ? emptyState : <LoadFailure state={state} />;
+  }
+
+  return (
+    <FlashList
+      data={state.anglers}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => renderAngler(item)}
+      ListEmptyComponent={renderPlaceholder()}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
+});

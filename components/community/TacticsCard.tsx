@@ -1,0 +1,94 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { colors, spacing } from '../../constants/theme';
+import { getLureType } from '../../data/lureTypes';
+import { RECENT_DAY_COUNT, type Tactic } from '../../domain/community/areas';
+import type { Position } from '../../domain/position';
+import { useNearbyTactics } from '../../hooks/community/useNearbyTactics';
+import { useFormatters } from '../../hooks/useFormatters';
+import { LureIllustration } from '../lures/LureIllustration';
+import { SpeciesIllustration } from '../species/SpeciesIllustration';
+import { Card } from '../ui/Card';
+import { Button } from '../ui/Button';
+import { Column, Row } from '../ui/Layout';
+import { Notice } from '../ui/Notice';
+import { Skeleton } from '../ui/Skeleton';
+import { Text } from '../ui/Text';
+
+const COLLAPSED_TACTIC_COUNT = 3;
+const MAX_LURE_TYPE_COUNT = 2;
+
+/** Lists which lures have caught which species around center. */
+export function TacticsCard({ center }: { center: Position }): ReactElement | null {
+  const { t } = useTranslation(['community', 'common']);
+  const { status, retry, tactics } = useNearbyTactics(center);
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (status === 'loading') return <Skeleton height={280} />;
+  if (status === 'error') {
+    return (
+      <Notice message={t('tactics.failed')} action={{ label: t('common:retry'), onPress: retry }} />
+    );
+  }
+  if (tactics.length === 0) return null;
+
+  const shownTactics = isExpanded ? tactics : tactics.slice(0, COLLAPSED_TACTIC_COUNT);
+  return (
+    <Card gradient="water">
+      <Column gap="xxs">
+        <Text variant="overline" color="primary">
+          {t('tactics.period', { count: RECENT_DAY_COUNT })}
+        </Text>
+        <Text role="heading" variant="heading">
+          {t('tactics.title')}
+        </Text>
+      </Column>
+      {shownTactics.map((tactic) => (
+        <TacticRow key={tactic.speciesId} tactic={tactic} />
+      ))}
+      {shownTactics.length < tactics.length && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={t('tactics.showAll', { count: tactics.length })}
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+    </Card>
+  );
+}
+
+function TacticRow({ tactic }: { tactic: Tactic }): ReactElement {
+  const { t } = useTranslation('community');
+  const { formatSpeciesName } = useFormatters();
+  const { speciesId, catchCount, lureTypes } = tactic;
+  return (
+    <Row accessible gap="md" style={styles.row}>
+      <Column align="center">
+        <SpeciesIllustration speciesId={speciesId} width={76} />
+        <Text variant="small" color="primary" maxFontSizeMultiplier={1.15}>
+          {t('tactics.catchCount', { count: catchCount })}
+        </Text>
+      </Column>
+      <Column isFlexible gap="xxs">
+        <Text variant="bodyStrong">
+          {formatSpeciesName({ speciesId, customSpeciesName: null })}
+        </Text>
+        {lureTypes.slice(0, MAX_LURE_TYPE_COUNT).map(({ id, catchCount: count }) => (
+          <Row key={id}>
+            <LureIllustration lureTypeId={id} width={36} />
+            <Text isFlexible variant="caption">
+              {t('tactics.lureCount', { name: getLureType(id).name, count })}
+            </Text>
+          </Row>
+        ))}
+        {lureTypes.length === 0 && <Text variant="caption">{t('tactics.noLure')}</Text>}
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+});
