@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
 import type { Angler } from '../../domain/community/anglers';
@@ -36,14 +36,14 @@ export function CommentRow({
       </Touchable>
       <Column isFlexible style={styles.bubble}>
         <Row style={styles.header}>
-          <Row isFlexible isWrapping align="baseline" style={styles.byline}>
+          <View style={styles.byline}>
             <Text variant="label" numberOfLines={1}>
               {name}
             </Text>
             <Text variant="caption" color="textMuted">
               {createdAt === null ? t('comments.sending') : formatAge(createdAt)}
             </Text>
-          </Row>
+          </View>
           {onOpenOptions && (
             <IconButton
               variant="plain"
@@ -68,6 +68,13 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surfaceRaised,
   },
   header: { minHeight: MIN_TOUCH_SIZE },
-  byline: { rowGap: 0, paddingVertical: spacing.sm },
+  byline: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
   text: { marginTop: -spacing.xs, paddingRight: spacing.md },
 });

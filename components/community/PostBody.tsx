@@ -1,13 +1,13 @@
 import type { ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import type { PostContent } from '../../domain/community/posts';
 import { DAY_MS } from '../../domain/time';
 import { useFormatters } from '../../hooks/useFormatters';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { PostConditions } from './PostConditions';
 import { PostLure } from './PostLure';
@@ -39,7 +39,7 @@ export function PostBody({
       <PostPhoto source={photoSource} speciesId={content.speciesId} />
       <Column gap="md" style={styles.details}>
         <Column>
-          <Row isWrapping align="baseline" justify="space-between" style={styles.title}>
+          <View style={styles.title}>
             <Text variant="heading" style={styles.shrinking}>
               {formatSpeciesName(content)}
             </Text>
@@ -48,7 +48,7 @@ export function PostBody({
                 {size.join(' · ')}
               </Text>
             )}
-          </Row>
+          </View>
           <Text variant="caption" color="textMuted">
             {t('post.caughtOn', { date: formatDate(caughtDay * DAY_MS, 0) })}
           </Text>
@@ -63,6 +63,12 @@ export function PostBody({
 
 const styles = StyleSheet.create({
   details: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  title: { rowGap: 0 },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   shrinking: { flexShrink: 1 },
 });

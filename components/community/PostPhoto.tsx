@@ -10,6 +10,7 @@ import { SpeciesIllustration } from '../species/SpeciesIllustration';
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 const MIN_ASPECT_RATIO = 3 / 4;
 const MAX_ASPECT_RATIO = 16 / 9;
+const ILLUSTRATION_WIDTH = 250;
 
 interface PostPhotoProps {
   /** Null draws the species instead. Undefined is a photo whose URL is not known yet. */
@@ -22,9 +23,12 @@ export function PostPhoto({ source, speciesId }: PostPhotoProps): ReactElement {
   const { t } = useTranslation('community');
   const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
   const [failedSource, setFailedSource] = useState<ImageSource | null>(null);
+  const [loadedUri, setLoadedUri] = useState<string>();
   const hasPhoto = source !== null && source !== failedSource;
+  const isLoading = hasPhoto && (!source || source.uri !== loadedUri);
 
-  function fitToPhoto({ source: { width, height } }: ImageLoadEventData): void {
+  function showPhoto({ source: { width, height } }: ImageLoadEventData): void {
+    setLoadedUri(source?.uri);
     setAspectRatio(Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO));
   }
 
@@ -33,7 +37,10 @@ export function PostPhoto({ source, speciesId }: PostPhotoProps): ReactElement {
       colors={gradients.water}
       style={[styles.frame, { aspectRatio: hasPhoto ? aspectRatio : MAX_ASPECT_RATIO }]}
     >
-      {!hasPhoto && <SpeciesIllustration speciesId={speciesId} width={250} />}
+      {!hasPhoto && <SpeciesIllustration speciesId={speciesId} width={ILLUSTRATION_WIDTH} />}
+      {isLoading && (
+        <SpeciesIllustration isSilhouette speciesId={speciesId} width={ILLUSTRATION_WIDTH} />
+      )}
       {hasPhoto && source && (
         <Image
           source={source}
@@ -43,7 +50,7 @@ export function PostPhoto({ source, speciesId }: PostPhotoProps): ReactElement {
           contentFit="contain"
           accessibilityLabel={t('post.photo')}
           style={StyleSheet.absoluteFill}
-          onLoad={fitToPhoto}
+          onLoad={showPhoto}
           onError={() => setFailedSource(source)}
         />
       )}

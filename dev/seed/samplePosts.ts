@@ -64,5 +64,5 @@ export const SAMPLE_POST_ID = 'seed-maya_catch-0';
 export const SAMPLE_COMMENTS = [
   { userId: 'seed-tou', text: 'Nice fish! Did you have a trailer on it?' },
   { userId: 'seed-maya', text: 'A small paddle tail. They wouldn’t touch it without one.' },
-  { userId: 'seed-alejandra', text: 'Same pattern worked for me last weekend 🎣' },
+  { userId: 'seed-alejandra', text: 'Same pattern worked for me last weekend.' },
 ];

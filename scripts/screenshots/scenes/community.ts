@@ -4,6 +4,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import type { BrowserContext, Page } from 'playwright-core';
 
 import { LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../../dev/addresses';
+import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { createSharedCatches, SAMPLE_POST_ID } from '../../../dev/seed/samplePosts';
 import { seedAccount } from '../../../dev/seed/seedAccounts';
 import {
@@ -55,6 +56,14 @@ function pressButtons(...names: (string | RegExp)[]): Scene['act'] {
   };
 }
 
+function waitForPhoto(page: Page): Promise<void> {
+  return page.getByAltText('Photo of the catch').first().waitFor();
+}
+
+function turnOnSharing(page: Page): Promise<void> {
+  return page.getByRole('switch', { name: 'Share with the community' }).click();
+}
+
 function openNearby(page: Page): Promise<void> {
   return page.getByRole('radio', { name: 'Nearby' }).click();
 }
@@ -81,8 +90,13 @@ async function receiveComment(page: Page): Promise<void> {
 }
 
 const ACTIVE_MEMBER_SCENES: Scene[] = [
-  { name: 'feed-following', expectedText: 'Maya Okafor' },
-  { name: 'feed-nearby', act: openNearby, expectedText: 'What’s working here' },
+  { name: 'feed-following', act: waitForPhoto, expectedText: 'Maya Okafor' },
+  {
+    name: 'feed-nearby',
+    path: '/feed?lat=44.9&lon=-93.6',
+    act: waitForPhoto,
+    expectedText: 'What’s working here',
+  },
   {
     name: 'feed-nearby-empty',
     path: '/feed?lat=47.9&lon=-91.9',
@@ -106,7 +120,13 @@ const ACTIVE_MEMBER_SCENES: Scene[] = [
   },
   { name: 'feed-offline', prepareContext: reportOffline, expectedText: 'You’re offline' },
   { name: 'feed-banner', act: receiveComment, expectedText: 'Tou Vang commented' },
-  { name: 'post', path: `/post/${SAMPLE_POST_ID}`, height: 1300, expectedText: 'Nice fish!' },
+  {
+    name: 'post',
+    path: `/post/${SAMPLE_POST_ID}`,
+    height: 1300,
+    act: waitForPhoto,
+    expectedText: 'Nice fish!',
+  },
   { name: 'post-hidden', path: `/post/${HIDDEN_POST_ID}`, expectedText: 'Only you can see it' },
   { name: 'post-missing', path: '/post/seed-maya_deleted', expectedText: 'This catch isn’t here' },
   { name: 'post-options', act: pressButtons('Post options'), expectedText: 'Block Maya' },
@@ -120,7 +140,7 @@ const ACTIVE_MEMBER_SCENES: Scene[] = [
     act: pressButtons('Post options', /^Block Maya/),
     expectedText: 'stop following',
   },
-  { name: 'angler', path: '/angler/seed-maya', expectedText: 'Largemouth Bass' },
+  { name: 'angler', path: '/angler/seed-maya', act: waitForPhoto, expectedText: 'Largemouth Bass' },
   { name: 'angler-long-name', path: '/angler/seed-alejandra', expectedText: 'Smallmouth Bass' },
   { name: 'angler-empty', path: `/angler/${NEW_LOGIN.uid}`, expectedText: 'No shared catches yet' },
   { name: 'angler-blocked', path: '/angler/seed-walt', expectedText: 'You blocked Walt' },
@@ -130,6 +150,39 @@ const ACTIVE_MEMBER_SCENES: Scene[] = [
 ];
 
 const NEW_MEMBER_SCENES: Scene[] = [
+  {
+    name: 'share-preview',
+    path: '/catch/catch-0/edit',
+    records: createSampleRecords(1, NEW_LOGIN.uid),
+    height: 1100,
+    async act(page) {
+      await turnOnSharing(page);
+      await page.getByLabel('Caption').fill('First cast of the morning.');
+      await page.getByText('Others see only an area').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'What others will see',
+  },
+  {
+    name: 'share-no-area',
+    path: '/catch/new?speciesId=walleye',
+    position: null,
+    async act(page) {
+      await turnOnSharing(page);
+      await page.getByRole('button', { name: 'Save catch' }).click();
+      await page.getByText('No area chosen yet').scrollIntoViewIfNeeded();
+    },
+    expectedText: 'Choose an area to share',
+  },
+  {
+    name: 'share-guest',
+    path: '/catch/new',
+    login: undefined,
+    async act(page) {
+      await turnOnSharing(page);
+      await page.getByRole('button', { name: 'Sign in' }).scrollIntoViewIfNeeded();
+    },
+    expectedText: 'Sign in to share',
+  },
   { name: 'feed-empty', expectedText: 'Maya Okafor' },
   { name: 'anglers', path: '/anglers', expectedText: 'Maya Okafor' },
   {
