@@ -17,7 +17,7 @@ export interface Bounds {
 export const DEFAULT_REGION: MapRegion = { lat: 40, lon: -96, latDelta: 40, lonDelta: 60 };
 
 const KM_PER_DEGREE = 111.2;
-const FIT_MARGIN_FACTOR = 1.6;
+const FIT_MARGIN_FACTOR = 1.4;
 
 /** The width of a typical phone, in 256-point tiles. */
 const VIEWPORT_TILE_COUNT = 1.5;

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
-import type { MapRegion } from '../domain/mapRegion';
+import { DEFAULT_REGION, type MapRegion } from '../domain/mapRegion';
 import type { MapHandle, MapViewProps } from '../services/map';
 
 export interface MapCamera {
@@ -10,14 +10,23 @@ export interface MapCamera {
   mapProps: Pick<MapViewProps, 'ref' | 'initialRegion' | 'onRegionChange'>;
 }
 
-/** Tracks a map's region, which is defaultRegion until the map has reported or been given one. */
-export function useMapCamera(defaultRegion: MapRegion): MapCamera {
+/** Tracks a map's region. If startRegion is null at first, the map moves once it is known. */
+export function useMapCamera(startRegion: MapRegion | null): MapCamera {
   const mapRef = useRef<MapHandle>(null);
+  const isPositionedRef = useRef(startRegion !== null);
   const [movedRegion, setMovedRegion] = useState<MapRegion | null>(null);
-  const region = movedRegion ?? defaultRegion;
+  const region = movedRegion ?? startRegion ?? DEFAULT_REGION;
+
+  useEffect(() => {
+    if (!startRegion || isPositionedRef.current) return;
+    isPositionedRef.current = true;
+    mapRef.current?.animateToRegion(startRegion);
+  }, [startRegion]);
+
   return {
     region,
     showRegion(nextRegion) {
+      isPositionedRef.current = true;
       setMovedRegion(nextRegion);
       mapRef.current?.animateToRegion(nextRegion);
     },

@@ -5,20 +5,20 @@ import type { Variable } from '../../functions/src/forecast/sources';
 import { sampleNoise } from './noise';
 
 const DRIFT_DEGREES_PER_HOUR = 0.25;
-const FRONT_SPACING_DEGREES = 4.5;
+const FRONT_SPACING_DEGREES = 6.5;
 
 /** Returns made-up weather: wavy fronts with storm cells, drifting east. */
 export function generateVariable(variable: Variable, { lat, lon }: Position, time: number): number {
   const x = lon - (time / HOUR_MS) * DRIFT_DEGREES_PER_HOUR;
-  const airMass = sampleNoise(x / 6, lat / 4.5);
-  const phase = ((x - 0.8 * lat + 6 * airMass) / FRONT_SPACING_DEGREES) * 2 * Math.PI;
-  // From 0 between two fronts to about 1 on a strong one. A positive lead looks east of the front.
-  const getFrontStrength = (lead: number): number =>
-    ((1 + Math.cos(phase - lead)) / 2) * (0.45 + airMass);
+  const bend = 11 * sampleNoise(x / 9, lat / 6);
+  const phase = ((x - 0.8 * lat + bend) / FRONT_SPACING_DEGREES) * 2 * Math.PI;
+  const activity = Math.min(Math.max(3.2 * sampleNoise(x / 11 + 40, lat / 9) - 0.85, 0.5), 1);
+  // From 0 between two fronts to 1 on a strong one. A positive lead looks east of the front.
+  const getFrontStrength = (lead: number): number => ((1 + Math.cos(phase - lead)) / 2) * activity;
   const cells = sampleNoise(x * 1.9, lat * 2.4);
 
-  const reflectivity = getFrontStrength(0) ** 1.6 * (22 + 82 * cells ** 2) + 24 * cells - 16;
-  const windSpeed = 0.5 + 7 * getFrontStrength(-0.7) + 3.5 * cells;
+  const reflectivity = getFrontStrength(0) ** 1.3 * (22 + 52 * cells ** 2) + 24 * cells - 16;
+  const windSpeed = 1 + 8 * getFrontStrength(-0.7) + 2.5 * cells;
 
   switch (variable) {
     case 'radar_reflectivity':

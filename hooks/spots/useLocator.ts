@@ -1,0 +1,57 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+
+import type { Position } from '../../domain/position';
+import { reportError } from '../../services/reportError';
+import { usePermission } from '../usePermission';
+import { useServices } from '../useServices';
+import { useToast } from '../useToast';
+
+export interface Locator {
+  hasPermission: boolean;
+  isLocating: boolean;
+  /** Asks for permission if the system still allows it, then passes a fix or null to onResult. */
+  requestPosition(onResult: (position: Position | null) => void): void;
+  /** Like requestPosition, but explains a missing fix in a toast. */
+  requirePosition(onFix: (position: Position) => void): void;
+}
+
+export function useLocator(): Locator {
+  const { t } = useTranslation(['maps', 'common']);
+  const { location } = useServices();
+  const permission = usePermission(location);
+  const showToast = useToast();
+
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => {
+      const state = permission.state === 'blocked' ? 'blocked' : await permission.request();
+      return { state, position: await location.getPosition() };
+    },
+    onError: reportError,
+  });
+
+  const settingsAction = {
+    label: t('common:openSettings'),
+    onPress: () => Linking.openSettings().catch(reportError),
+  };
+
+  return {
+    hasPermission: permission.state === 'granted',
+    isLocating: isPending,
+    requestPosition: (onResult) =>
+      mutate(undefined, { onSettled: (result) => onResult(result?.position ?? null) }),
+    requirePosition: (onFix) =>
+      mutate(undefined, {
+        onSettled(result) {
+          if (result?.position) onFix(result.position);
+          else if (result?.state === 'blocked')
+            showToast({ message: t('location.denied'), action: settingsAction });
+          else
+            showToast({
+              message: t(result?.state === 'denied' ? 'location.denied' : 'location.noFix'),
+            });
+        },
+      }),
+  };
+}

@@ -1,0 +1,14 @@
+import { useMemo } from 'react';
+
+import type { Catch } from '../../domain/catches';
+import { groupCatchesBySpot } from '../../domain/spotSummary';
+import { useCatches } from '../useRecords';
+
+const NO_CATCHES: readonly Catch[] = [];
+
+/** Returns a getter of a spot's catches, newest first. It returns null until they have been read. */
+export function useSpotCatches(): (spotId: string) => readonly Catch[] | null {
+  const { status, records } = useCatches();
+  const catchesBySpot = useMemo(() => groupCatchesBySpot(records), [records]);
+  return (spotId) => (status === 'ready' ? (catchesBySpot.get(spotId) ?? NO_CATCHES) : null);
+}

@@ -1,0 +1,44 @@
+import { createSampleRecords } from '../../dev/seed/createSampleRecords';
+import { launchBrowser } from '../../scripts/browser/launchBrowser';
+import { openPreview } from '../../scripts/browser/openPreview';
+
+const DISC_RADIUS = 16;
+
+let browser;
+
+beforeAll(async () => {
+  browser = await launchBrowser();
+});
+
+afterAll(() => browser.close());
+
+test('pressing and holding the map drops a pin at that point', async () => {
+  const page = await openPreview(browser, { path: '/spots', records: createSampleRecords() });
+  await page.getByRole('button', { name: 'Halsted laydowns' }).waitFor();
+
+  await page.mouse.click(120, 300, { delay: 1500 });
+  await page.getByLabel('Name').fill('North shore');
+  await page.getByRole('button', { name: 'Save spot' }).click();
+
+  const pin = await page.getByRole('button', { name: 'North shore' }).boundingBox();
+  expect(Math.hypot(pin.x + pin.width / 2 - 120, pin.y + DISC_RADIUS - 300)).toBeLessThan(3);
+});
+
+test('the forecast map requests no tile above zoom 10 when zoomed in to a shore', async () => {
+  const [spot] = createSampleRecords().spots;
+  const spots = [spot, { ...spot, id: 'neighbour', lat: spot.lat + 0.005 }];
+  const page = await openPreview(browser, {
+    path: '/forecast',
+    records: { spots },
+    deviceValues: { placeSelection: { spotId: spot.id } },
+  });
+  const zooms = [];
+  page.on('request', (request) =>
+    zooms.push(Number(/(\d+)\/\d+\/\d+\.png$/.exec(request.url())?.[1] ?? 0)),
+  );
+
+  await page.getByRole('button', { name: '2 spots, zoom in' }).click();
+  await page.locator('.leaflet-tile-loaded[src*="/10/"]').first().waitFor();
+
+  expect(Math.max(...zooms)).toBe(10);
+});
