@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { assignField, assignUnit } from '../../domain/transfer/import/choices';
+import type { ImportColumn } from '../../domain/transfer/import/detectLayout';
+import { useLastDefined } from '../../hooks/useLastDefined';
+import { Icon } from '../ui/Icon';
+import { Column } from '../ui/Layout';
+import { ListRow } from '../ui/ListRow';
+import { Section } from '../ui/Section';
+import { Text } from '../ui/Text';
+import { ColumnSheet } from './ColumnSheet';
+import type { LayoutEditorProps } from './ImportQuestions';
+import { RowGroup } from './RowGroup';
+
+/** Shows the field, unit and date order of each column that has values, and lets them be changed. */
+export function ColumnList({ layout, choices, onChange }: LayoutEditorProps): ReactElement {
+  const { t } = useTranslation('transfer');
+  const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const editedColumn = useLastDefined(layout.columns.find(({ index }) => index === editedIndex));
+  const getTitle = ({ header, index }: ImportColumn): string =>
+    header || t('columns.unnamed', { number: index + 1 });
+
+  function renderMapping({ field, unit }: ImportColumn): ReactElement {
+    const detail =
+      field === 'date' && layout.dateOrder
+        ? t(`questions.${layout.dateOrder}`)
+        : unit && t('columns.unitName', { symbol: unit.symbol });
+    return (
+      <>
+        <Column style={styles.mapping}>
+          <Text variant="label" color={field ? 'primary' : 'textMuted'} style={styles.mappingText}>
+            {field ? t(`fields.${field}`) : t('columns.ignored')}
+          </Text>
+          {detail && (
+            <Text variant="caption" color="textMuted" style={styles.mappingText}>
+              {detail}
+            </Text>
+          )}
+        </Column>
+        <Icon name="chevron-down" color="textMuted" />
+      </>
+    );
+  }
+
+  return (
+    <Section title={t('columns.title')}>
+      <RowGroup>
+        {layout.columns
+          .filter(({ sample }) => sample !== '')
+          .map((column) => (
+            <ListRow
+              key={column.index}
+              title={getTitle(column)}
+              subtitle={column.sample}
+              trailing={renderMapping(column)}
+              onPress={() => setEditedIndex(column.index)}
+            />
+          ))}
+      </RowGroup>
+      {editedColumn && (
+        <ColumnSheet
+          isOpen={editedIndex !== null}
+          title={getTitle(editedColumn)}
+          column={editedColumn}
+          onSelectField={(field) => {
+            setEditedIndex(null);
+            onChange(assignField(choices, layout, editedColumn.index, field));
+          }}
+          onSelectUnit={(unit) => onChange(assignUnit(choices, editedColumn.index, unit))}
+          onClose={() => setEditedIndex(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  mapping: { maxWidth: '46%' },
+  mappingText: { textAlign: 'right' },
+});

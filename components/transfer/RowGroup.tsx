@@ -1,0 +1,18 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+
+import { Card } from '../ui/Card';
+import { Divider } from '../ui/Layout';
+
+/** A card of rows with a divider between each two. */
+export function RowGroup({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card isFlush>
+      {Children.map(children, (child, index) => (
+        <>
+          {index > 0 && <Divider />}
+          {child}
+        </>
+      ))}
+    </Card>
+  );
+}

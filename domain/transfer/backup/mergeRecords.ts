@@ -1,0 +1,72 @@
+import type { Catch } from '../../catches';
+import type { IdentificationRequest } from '../../identificationRequests';
+import { createSyncFields, type StoredRecord, type SyncedRecord } from '../../records';
+import type { BackupRecords, BackupRecordTypes } from './recordSchemas';
+
+interface VersionedRecord extends StoredRecord {
+  updatedAt: number;
+}
+
+type RecordsById = ReadonlyMap<string, VersionedRecord>;
+
+export interface MergePlan<T> {
+  /** Absent from the phone, or newer than the phone's version or deletion. */
+  newerRecords: T[];
+  /** Deleted on the phone after the backup's version was written. */
+  deletedRecords: T[];
+}
+
+/** Merges by id. The newest updatedAt wins, and the phone wins a tie. */
+export function planMerge<T extends VersionedRecord>(
+  backupRecords: readonly T[],
+  recordsById: RecordsById,
+  tombstonesById: RecordsById = new Map(),
+): MergePlan<T> {
+  const isNewer = (record: T, othersById: RecordsById): boolean =>
+    record.updatedAt > (othersById.get(record.id)?.updatedAt ?? -Infinity);
+
+  // A backup made while an account adopts the guest's records holds some ids twice.
+  const candidatesById = new Map<string, T>();
+  for (const record of backupRecords) {
+    if (isNewer(record, recordsById) && isNewer(record, candidatesById))
+      candidatesById.set(record.id, record);
+  }
+  const candidates = [...candidatesById.values()];
+  return {
+    newerRecords: candidates.filter((record) => isNewer(record, tombstonesById)),
+    deletedRecords: candidates.filter((record) => !isNewer(record, tombstonesById)),
+  };
+}
+
+/** Returns record with no uploaded photo and no post, so that a restore publishes nothing. */
+export function toPrivateCatch(record: Catch): Catch {
+  return { ...record, mediaKey: null, shared: false, sharedArea: null };
+}
+
+export function toQueuedRequest({
+  id,
+  mode,
+  photo,
+  anglerPosition,
+  createdAt,
+}: BackupRecordTypes['identifications']): IdentificationRequest {
+  return { id, mode, photo, anglerPosition, createdAt, status: 'queued', result: null };
+}
+
+/** Returns records as ownerId stores them. Those that ownerId already owns are unchanged. */
+export function assignBackupOwner(records: BackupRecords, ownerId: string): BackupRecords {
+  const assignOwner = <T extends SyncedRecord>(record: T): T => ({
+    ...record,
+    ...createSyncFields(record.id, ownerId, record.updatedAt),
+  });
+  return {
+    ...records,
+    catches: records.catches.map((record) =>
+      record.userId === ownerId ? record : toPrivateCatch(assignOwner(record)),
+    ),
+    tackleItems: records.tackleItems.map((item) =>
+      item.userId === ownerId ? item : assignOwner(item),
+    ),
+    spots: records.spots.map((spot) => ({ ...spot, userId: ownerId })),
+  };
+}

@@ -1,0 +1,99 @@
+import { findUnit, normalizeLabel, type FileQuantity, type FileUnit } from './measurementUnits';
+
+/** The headers of each field as normalizeLabel returns them, in English and in Spanish. */
+const HEADER_NAMES = {
+  date: 'date catchdate datecaught dateofcatch caughtat caughton datetime dateandtime timestamp fecha',
+  time: 'time catchtime timecaught timeofcatch tiempo hora',
+  species:
+    'species speciesname fish fishname fishspecies fishtype typeoffish commonname especie especies',
+  length: 'length len fishlength totallength longitud',
+  weight: 'weight wt fishweight peso',
+  ounces: 'oz ozs ounces weightoz weightounces',
+  quantity: 'quantity qty count fishcount numbercaught numberoffish nooffish offish cantidad',
+  lure: 'lure lurename lureused bait baitused lurebait baitlure lureorbait baitorlure fly cebo',
+  notes: 'notes note comments comment remarks description notas',
+  lureType: 'luretype baittype',
+  lureColor: 'lurecolor lurecolour baitcolor color colour',
+  spot: 'spot fishingspot location place lake river venue waterbody bodyofwater lugardepesca',
+  lat: 'latitude lat latitud',
+  lon: 'longitude lon long lng',
+  released: 'released release catchandrelease catchrelease cr capturaysuelta capturayliberacion',
+  kept: 'kept harvested',
+  depth: 'depth waterdepth profundidaddelagua',
+  waterTemp: 'watertemperature watertemp temperaturadelagua',
+  clarity: 'waterclarity clarity claridaddelagua',
+  airTemp: 'airtemperature airtemp temperature temperatura',
+  windSpeed: 'windspeed velocidaddelviento',
+  windDirection: 'winddirection winddir',
+  pressure:
+    'pressure airpressure atmosphericpressure barometricpressure barometer presionatmosferica',
+  pressureTrend: 'pressuretrend',
+  cloudCover: 'cloudcover',
+  timeZone: 'timezone zonahoraria husohorario',
+  lengthSource: 'lengthsource',
+  id: 'riffleid',
+};
+
+export type ImportField = keyof typeof HEADER_NAMES;
+export const IMPORT_FIELDS = Object.keys(HEADER_NAMES) as ImportField[];
+
+export const FIELD_QUANTITIES: Partial<Record<ImportField, FileQuantity>> = {
+  length: 'length',
+  weight: 'weight',
+  depth: 'depth',
+  waterTemp: 'temperature',
+  airTemp: 'temperature',
+  windSpeed: 'speed',
+  pressure: 'pressure',
+};
+
+/** Headers that are only a unit, and the header that each stands for. */
+const UNIT_HEADERS = new Map([
+  ...['inches', 'cm'].map((name) => [name, `length${name}`] as const),
+  ...['lb', 'lbs', 'pounds', 'kg'].map((name) => [name, `weight${name}`] as const),
+]);
+
+const FIELDS_BY_NAME = new Map(
+  IMPORT_FIELDS.flatMap((field) =>
+    HEADER_NAMES[field].split(' ').map((name) => [name, field] as const),
+  ),
+);
+
+export interface HeaderMatch {
+  field: ImportField;
+  unit: FileUnit | null;
+}
+
+/** Matches a header such as "Fish", "Length (cm)", "Weight in kg" or "Weightlbs". */
+export function matchHeader(header: string): HeaderMatch | null {
+  const label = normalizeLabel(header);
+  const fullLabel = UNIT_HEADERS.get(label) ?? label;
+  const exactField = FIELDS_BY_NAME.get(label);
+  if (exactField) return { field: exactField, unit: null };
+
+  for (const [name, field] of FIELDS_BY_NAME) {
+    const quantity = FIELD_QUANTITIES[field];
+    if (!quantity || !fullLabel.startsWith(name)) continue;
+    const suffix = fullLabel.slice(name.length);
+    const unit = findUnit(quantity, suffix) ?? findUnit(quantity, suffix.replace(/^in/, ''));
+    if (unit) return { field, unit };
+  }
+
+  // A remark in brackets, as in "Date (local)", does not change the field.
+  const field = FIELDS_BY_NAME.get(normalizeLabel(header.split(/[([]/)[0] ?? ''));
+  return field ? { field, unit: null } : null;
+}
+
+/** Returns the field of each header. Only notes can come from more than one column. */
+export function detectFields(headers: readonly string[]): (ImportField | null)[] {
+  const labels = headers.map(normalizeLabel);
+  // In Spanish, longitude and length are both "Longitud". The longitude follows "Latitud".
+  const fields = headers.map((header, index) =>
+    labels[index] === 'longitud' && labels[index - 1] === 'latitud'
+      ? 'lon'
+      : (matchHeader(header)?.field ?? null),
+  );
+  return fields.map((field, index) =>
+    field === 'notes' || fields.indexOf(field) === index ? field : null,
+  );
+}

@@ -1,0 +1,59 @@
+import { parseNumber } from '../../parseNumber';
+import { findUnit, toMetricValue, type FileQuantity, type FileUnit } from './measurementUnits';
+
+const NUMBER = String.raw`-?[.,]?[\d¼-¾⅐-⅞](?:[\d.,/⁄ -]*[\d¼-¾⅐-⅞])?`;
+const UNIT = String.raw`[^\d¼-¾⅐-⅞]`;
+/** A number and its unit, then optionally a second number and unit, as in "5 lbs 4 oz". */
+const MEASUREMENT_PATTERN = new RegExp(`^(${NUMBER})(${UNIT}*?)(?:(${NUMBER})(${UNIT}*))?$`);
+/** Bounds the backtracking of MEASUREMENT_PATTERN. */
+const MAX_TEXT_LENGTH = 32;
+const GROUP_MARK_PATTERN = /(\d)['’ ](?=\d{3}\b)/g;
+const GROUPED_DECIMAL_PATTERN = /^\d{1,3}(\.\d{3},|,\d{3}\.)\d+$/;
+const GROUPED_INTEGER_PATTERN = /^[1-9]\d?[.,]\d{3}$/;
+
+function splitMeasurement(text: string): (string | undefined)[] {
+  if (text.length > MAX_TEXT_LENGTH) return [];
+  const normalizedText = text
+    .replace('−', '-')
+    .replace(GROUP_MARK_PATTERN, '$1')
+    .replace(/ ?°$/, '');
+  return MEASUREMENT_PATTERN.exec(normalizedText)?.slice(1) ?? [];
+}
+
+function parseGroupedNumber(text: string, unit: FileUnit): number | null {
+  // Where imperial units are used, a comma before three digits separates thousands.
+  const isGroupingLikely = unit.isGrouped || (unit.system === 'imperial' && text.includes(','));
+  const isGrouped =
+    GROUPED_DECIMAL_PATTERN.test(text) || (isGroupingLikely && GROUPED_INTEGER_PATTERN.test(text));
+  return parseNumber(isGrouped ? text.replace(/[.,]/, '') : text);
+}
+
+/** Returns the unit that text states, "none" for a bare number, and null for any other text. */
+export function detectUnit(quantity: FileQuantity, text: string): FileUnit | 'none' | null {
+  const [numberText, unitText] = splitMeasurement(text);
+  if (numberText === undefined) return null;
+  return unitText ? findUnit(quantity, unitText) : 'none';
+}
+
+/**
+ * Returns the metric value of text such as "18 ½ in", "2,4 kg" or "5 lbs 4 oz", or null if it is
+ * unreadable. A bare number is in columnUnit.
+ */
+export function parseMeasurement(
+  quantity: FileQuantity,
+  text: string,
+  columnUnit: FileUnit | null,
+): number | null {
+  const [numberText, unitText, secondNumberText, secondUnitText] = splitMeasurement(text);
+  const unit = unitText ? findUnit(quantity, unitText) : columnUnit;
+  if (numberText === undefined || !unit) return null;
+  const value = parseGroupedNumber(numberText, unit);
+  if (value === null) return null;
+  if (secondNumberText === undefined) return toMetricValue(quantity, value, unit);
+
+  const secondUnit = findUnit(quantity, secondUnitText || (unit.subunitSymbol ?? ''));
+  // In "5lb.4oz" and "5lb-4oz" the mark separates the parts.
+  const secondValue = parseNumber(secondNumberText.replace(/^[-.,]/, ''));
+  if (!secondUnit || secondUnit.symbol !== unit.subunitSymbol || secondValue === null) return null;
+  return toMetricValue(quantity, value, unit) + toMetricValue(quantity, secondValue, secondUnit);
+}

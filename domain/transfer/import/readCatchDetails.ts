@@ -1,0 +1,92 @@
+import { CATCH_LIMITS, type Catch, type CatchLure } from '../../catches';
+import { PRESSURE_TRENDS, type ConditionSnapshot } from '../../conditions';
+import { parseNumber } from '../../parseNumber';
+import { estimateWeightKg, type Species } from '../../species';
+import type { CellReader } from './cellReader';
+import { findUnit } from './measurementUnits';
+import {
+  findLureTypeId,
+  parseClarity,
+  parseCoordinate,
+  parseDirection,
+  parseOption,
+} from './parseCells';
+import { parseMeasurement } from './parseMeasurement';
+
+const OUNCE = findUnit('weight', 'oz');
+/** A record fish can be this much heavier than an average one of its length. */
+const MAX_CONDITION_FACTOR = 2;
+
+/** A size of 0 is how people write "not measured". */
+export function readSize(
+  reader: CellReader,
+  species: Species | null,
+): Pick<Catch, 'lengthCm' | 'lengthSource' | 'weightKg'> {
+  const { maxLengthCm, maxWeightKg } = CATCH_LIMITS;
+  const lengthCm = reader.readMeasurement('length', [0, maxLengthCm]) || null;
+  const lengthSource = reader.readValue('lengthSource', (text) =>
+    parseOption(text, ['measured', 'estimated'] as const),
+  );
+  const mainWeightKg = reader.readMeasurement('weight', [0, maxWeightKg]) ?? 0;
+  const ouncesKg = reader.readNumber('ounces', [0, maxWeightKg - mainWeightKg], (text) =>
+    parseMeasurement('weight', text, OUNCE),
+  );
+  const weightKg = mainWeightKg + (ouncesKg ?? 0) || null;
+
+  // A size beyond the species' record is kept, but usually means that the unit is wrong.
+  if (species && (lengthCm ?? 0) > species.maxLengthCm) reader.addWarning('oversized', 'length');
+  if (
+    species &&
+    mainWeightKg > MAX_CONDITION_FACTOR * estimateWeightKg(species, species.maxLengthCm)
+  )
+    reader.addWarning('oversized', 'weight');
+  return {
+    lengthCm,
+    lengthSource: lengthCm === null ? null : (lengthSource ?? 'measured'),
+    weightKg,
+  };
+}
+
+export function readLure(reader: CellReader): CatchLure | null {
+  const typeName = reader.readText('lureType', CATCH_LIMITS.maxNameLength);
+  const name = reader.readText('lure', CATCH_LIMITS.maxNameLength) || typeName;
+  if (name === '') return null;
+  const lureTypeId = (typeName && findLureTypeId(typeName)) || findLureTypeId(name);
+  return { name, lureTypeId, color: reader.readText('lureColor', CATCH_LIMITS.maxNameLength) };
+}
+
+export function readPosition(reader: CellReader): Pick<Catch, 'lat' | 'lon'> {
+  const lat = reader.readNumber('lat', [-90, 90], parseCoordinate);
+  const lon = reader.readNumber('lon', [-180, 180], parseCoordinate);
+  if (lat !== null && reader.getText('lon') === '') reader.addWarning('positionIncomplete', 'lat');
+  if (lon !== null && reader.getText('lat') === '') reader.addWarning('positionIncomplete', 'lon');
+  // Apps write 0, 0 for a catch with no position.
+  return lat === null || lon === null || (lat === 0 && lon === 0)
+    ? { lat: null, lon: null }
+    : { lat, lon };
+}
+
+export function readWater(reader: CellReader): Pick<Catch, 'waterTempC' | 'depthM'> {
+  return {
+    waterTempC: reader.readMeasurement('waterTemp', [
+      CATCH_LIMITS.minWaterTempC,
+      CATCH_LIMITS.maxWaterTempC,
+    ]),
+    depthM: reader.readMeasurement('depth', [0, CATCH_LIMITS.maxDepthM]) || null,
+  };
+}
+
+export function readConditions(reader: CellReader): ConditionSnapshot {
+  return {
+    airTempC: reader.readMeasurement('airTemp', [-60, 60]),
+    waterClarity: reader.readValue('clarity', parseClarity),
+    windKph: reader.readMeasurement('windSpeed', [0, 300]),
+    windDirectionDeg: reader.readNumber('windDirection', [0, 360], parseDirection),
+    pressureHpa: reader.readMeasurement('pressure', [500, 1100]),
+    pressureTrend: reader.readValue('pressureTrend', (text) => parseOption(text, PRESSURE_TRENDS)),
+    cloudPct: reader.readNumber('cloudCover', [0, 100], (text) =>
+      parseNumber(text.replace('%', '')),
+    ),
+    source: null,
+  };
+}

@@ -1,0 +1,62 @@
+import type { Catch } from '../../catches';
+import { fromWallClockTime } from '../../time';
+import { UNKNOWN_TIME_OF_DAY_MS } from '../unknownTime';
+import type { CellReader } from './cellReader';
+import {
+  parseDate,
+  parseTimeOfDay,
+  parseTimeZone,
+  splitDateTime,
+  type DateOrder,
+  type TimeOfDay,
+} from './parseDateTime';
+
+export interface TimeContext {
+  dateOrder: DateOrder | null;
+  /** True under a header such as "Time (UTC)". */
+  isUtc: boolean;
+  /** The phone's time zone, for rows that state none. */
+  timeZone: string;
+  time: number;
+}
+
+/** Returns null, with a warning, if the row has no usable date. */
+export function readCatchTime(
+  reader: CellReader,
+  context: TimeContext,
+): Pick<Catch, 'caughtAt' | 'timeZone'> | null {
+  const { dateText, timeText } = splitDateTime(reader.getText('date'));
+  if (dateText === '') return reader.addWarning('dateMissing', 'date');
+  const date = parseDate(dateText, context.dateOrder ?? 'dayFirst');
+  if (date === null) return reader.addWarning('dateUnreadable', 'date');
+
+  const timeOfDay =
+    reader.readValue('time', parseTimeOfDay) ?? readTimeInDateCell(reader, timeText);
+  const statedTimeZone = timeOfDay && (timeOfDay.timeZone ?? (context.isUtc ? 'UTC' : null));
+  // A time in UTC gives the instant, and says nothing about where the fish was caught.
+  const timeZone =
+    readTimeZone(reader) ?? (statedTimeZone === 'UTC' ? null : statedTimeZone) ?? context.timeZone;
+  const caughtAt = fromWallClockTime(
+    date + (timeOfDay?.sinceMidnightMs ?? UNKNOWN_TIME_OF_DAY_MS),
+    statedTimeZone ?? timeZone,
+  );
+
+  const earliestTime = timeOfDay ? caughtAt : caughtAt - UNKNOWN_TIME_OF_DAY_MS;
+  return earliestTime > context.time
+    ? reader.addWarning('dateInFuture', 'date')
+    : { caughtAt, timeZone };
+}
+
+function readTimeInDateCell(reader: CellReader, timeText: string): TimeOfDay | null {
+  if (timeText === '') return null;
+  const timeOfDay = parseTimeOfDay(timeText) ?? reader.addWarning('timeUnreadable', 'date');
+  // Spreadsheets and databases write a date with no time as midnight.
+  return timeOfDay?.sinceMidnightMs === 0 && !timeOfDay.timeZone ? null : timeOfDay;
+}
+
+function readTimeZone(reader: CellReader): string | null {
+  const text = reader.getText('timeZone');
+  return text === ''
+    ? null
+    : (parseTimeZone(text) ?? reader.addWarning('timeZoneUnknown', 'timeZone'));
+}
