@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import type { Award } from '../../domain/achievements/awards';
 import { getBadgeId, type Badge } from '../../domain/achievements/badges';
 import type { Catch } from '../../domain/catches';
@@ -62,12 +62,20 @@ export function CelebrationCard({ record, mainAward, badges }: CelebrationCardPr
         </Column>
       </Row>
       {badges.length > 0 && (
-        <Row isWrapping>
+        <Row isWrapping align="flex-start" style={styles.badges}>
           {badges.map((badge) => (
-            <Row key={getBadgeId(badge)} gap="xs">
-              <BadgeIllustration badge={badge} size={26} />
-              <Text variant="small">{getBadgeText(badge).name}</Text>
-            </Row>
+            <Column
+              key={getBadgeId(badge)}
+              isFlexible
+              gap="xxs"
+              align="center"
+              style={styles.badge}
+            >
+              <BadgeIllustration badge={badge} size={44} />
+              <Text isCentered variant="small" maxFontSizeMultiplier={1.1}>
+                {getBadgeText(badge).name}
+              </Text>
+            </Column>
           ))}
         </Row>
       )}
@@ -122,5 +130,7 @@ function AwardPicture({
 
 const styles = StyleSheet.create({
   card: { borderColor: colors.trophy },
+  badges: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  badge: { minWidth: 72 },
   picture: { width: PICTURE_SIZE, alignItems: 'center', justifyContent: 'center' },
 });

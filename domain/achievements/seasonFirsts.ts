@@ -1,20 +1,19 @@
 import type { Catch } from '../catches';
+import { getMonthNumber, MONTHS_PER_YEAR } from '../log/periods';
 import { getSpeciesKey } from '../log/speciesRecords';
 import { getSeason } from '../season';
-import { toWallClockDate } from '../time';
 import type { SeasonBadge } from './badges';
 
 const MONTHS_PER_SEASON = 3;
 
 /** Numbers the seasons consecutively. December shares a number with the next January. */
-export function getSeasonNumber({ caughtAt, utcOffsetMinutes }: Catch): number {
-  const date = toWallClockDate(caughtAt, utcOffsetMinutes);
-  return Math.floor((date.getUTCFullYear() * 12 + date.getUTCMonth() + 1) / MONTHS_PER_SEASON);
+export function getSeasonNumber(record: Catch): number {
+  return Math.floor((getMonthNumber(record) + 1) / MONTHS_PER_SEASON);
 }
 
 /** defaultLat gives the hemisphere of a record that has no position. */
 export function getSeasonBadge(record: Catch, defaultLat: number): SeasonBadge {
-  const monthIndex = toWallClockDate(record.caughtAt, record.utcOffsetMinutes).getUTCMonth();
+  const monthIndex = getMonthNumber(record) % MONTHS_PER_YEAR;
   return { kind: 'seasonFirst', season: getSeason(monthIndex, record.lat ?? defaultLat) };
 }
 

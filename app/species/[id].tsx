@@ -1,0 +1,1 @@
+export { SpeciesScreen as default } from '../../components/species/SpeciesScreen';

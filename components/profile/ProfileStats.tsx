@@ -1,0 +1,59 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getCurrentDayCount, getLongestDayCount } from '../../domain/achievements/streaks';
+import type { Catch } from '../../domain/catches';
+import { selectSpeciesRecords, selectStreaks } from '../../hooks/log/selectors';
+import { useTodayNumber } from '../../hooks/log/useTodayNumber';
+import { Section } from '../ui/Section';
+import { StatStrip } from '../ui/StatStrip';
+
+export function ProfileStats({ catches }: { catches: readonly Catch[] }): ReactElement {
+  const { t } = useTranslation(['profile', 'log']);
+  const todayNumber = useTodayNumber();
+  const streaks = selectStreaks(catches);
+  const releasedCount = useMemo(
+    () => catches.filter(({ isReleased }) => isReleased).length,
+    [catches],
+  );
+  const catchDayCount = streaks.reduce((total, { dayCount }) => total + dayCount, 0);
+  const formatCount = (count: number): string => t('log:number', { count });
+
+  return (
+    <Section title={t('stats.title')}>
+      <StatStrip
+        stats={[
+          { icon: 'hook', label: t('log:stats.catches'), value: formatCount(catches.length) },
+          {
+            icon: 'fish',
+            label: t('log:stats.species'),
+            value: formatCount(selectSpeciesRecords(catches).size),
+          },
+          { icon: 'waves', label: t('stats.released'), value: formatCount(releasedCount) },
+        ]}
+      />
+      <StatStrip
+        stats={[
+          {
+            icon: 'calendar-check',
+            color: 'trophy',
+            label: t('stats.catchDays'),
+            value: formatCount(catchDayCount),
+          },
+          {
+            icon: 'fire',
+            color: 'trophy',
+            label: t('log:stats.streak'),
+            value: formatCount(getCurrentDayCount(streaks, todayNumber)),
+          },
+          {
+            icon: 'medal',
+            color: 'trophy',
+            label: t('stats.longestStreak'),
+            value: formatCount(getLongestDayCount(streaks)),
+          },
+        ]}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { UNIT_SYSTEMS, type UnitSystem } from '../../domain/units';
+import { useSettings } from '../../hooks/useSettings';
+import { useStores } from '../../hooks/useStores';
+import { useToast } from '../../hooks/useToast';
+import { reportError } from '../../services/reportError';
+import { Section } from '../ui/Section';
+import { SegmentedControl } from '../ui/SegmentedControl';
+import { Text } from '../ui/Text';
+
+export function UnitsSection(): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const { settings } = useStores();
+  const { units } = useSettings();
+  const showToast = useToast();
+
+  function saveUnits(selectedUnits: UnitSystem): void {
+    settings.update({ units: selectedUnits }).catch((error: unknown) => {
+      reportError(error);
+      showToast({ message: t('common:saveFailed') });
+    });
+  }
+
+  return (
+    <Section title={t('units.title')}>
+      <SegmentedControl
+        label={t('units.title')}
+        segments={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}.name`) }))}
+        value={units}
+        onChange={saveUnits}
+      />
+      <Text variant="caption" color="textMuted">
+        {t(`units.${units}.description`)}
+      </Text>
+    </Section>
+  );
+}

@@ -1,0 +1,27 @@
+import { getCatchPosition, type Catch } from '../catches';
+import { isDaylight } from '../scoring/sunEvents';
+import { HOUR_MS, toWallClockDate } from '../time';
+
+export type CatchDayPart = 'dawn' | 'morning' | 'afternoon' | 'evening' | 'dusk' | 'night';
+
+/** Returns the hour, from 0 to 23, in the catch's own time zone. */
+export function getCatchHour({ caughtAt, utcOffsetMinutes }: Catch): number {
+  return toWallClockDate(caughtAt, utcOffsetMinutes).getUTCHours();
+}
+
+function getDaytimePart(hour: number): CatchDayPart {
+  if (hour < 12) return 'morning';
+  return hour < 17 ? 'afternoon' : 'evening';
+}
+
+/** Dawn and dusk are within an hour of sunrise and sunset, so they need the catch's position. */
+export function getCatchDayPart(record: Catch): CatchDayPart {
+  const hour = getCatchHour(record);
+  const position = getCatchPosition(record);
+  if (!position) return hour < 5 || hour >= 22 ? 'night' : getDaytimePart(hour);
+
+  const isLightBefore = isDaylight(position, record.caughtAt - HOUR_MS);
+  const isLightAfter = isDaylight(position, record.caughtAt + HOUR_MS);
+  if (isLightBefore) return isLightAfter ? getDaytimePart(hour) : 'dusk';
+  return isLightAfter ? 'dawn' : 'night';
+}
