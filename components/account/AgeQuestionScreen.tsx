@@ -57,7 +57,7 @@ export function AgeQuestionScreen({ onConfirm }: { onConfirm(): void }): ReactEl
         </>
       }
     >
-      <RiverScene aspectRatio={1.3} />
+      <RiverScene aspectRatio={1.1} />
       <Text role="heading" variant="title">
         {t('welcome.title')}
       </Text>

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { MIN_TOUCH_SIZE } from '../../constants/theme';
 import { SECOND_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { Button } from '../ui/Button';
+import { Column } from '../ui/Layout';
+import { Text } from '../ui/Text';
 
 const RESEND_DELAY_MS = 30 * SECOND_MS;
 
@@ -20,14 +24,26 @@ export function ResendCodeButton({
 }: ResendCodeButtonProps): ReactElement {
   const { t } = useTranslation('account');
   const secondCount = Math.ceil((sentAt + RESEND_DELAY_MS - useNow(SECOND_MS)) / SECOND_MS);
+  if (secondCount <= 0) {
+    return (
+      <Button
+        isCompact
+        variant="plain"
+        label={t('code.resend')}
+        isLoading={isSending}
+        onPress={onPress}
+      />
+    );
+  }
   return (
-    <Button
-      isCompact
-      variant="plain"
-      label={secondCount > 0 ? t('code.resendIn', { count: secondCount }) : t('code.resend')}
-      isDisabled={secondCount > 0}
-      isLoading={isSending}
-      onPress={onPress}
-    />
+    <Column justify="center" style={styles.countdown}>
+      <Text isCentered variant="label" color="textMuted">
+        {t('code.resendIn', { count: secondCount })}
+      </Text>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: MIN_TOUCH_SIZE },
+});

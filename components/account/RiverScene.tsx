@@ -55,7 +55,7 @@ function renderRiverSvg(height: number): string {
       drawPath(RIVERBED, colors.surfaceHighest),
     ),
     drawFish('brook-trout', 292, height * 0.27, 0.2, 0.45),
-    drawFish('brown-trout', 104, height * 0.8, 0.17, 0.35),
+    drawFish('brown-trout', 250, height * 0.83, 0.17, 0.35),
     drawFish('rainbow-trout', 180, height * 0.53, 0.64, 1),
     drawGroup(
       {

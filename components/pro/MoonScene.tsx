@@ -21,7 +21,7 @@ const STARS =
 const MOON_PATH = 'M8 134Q180 -10 352 134';
 const HILLS = 'M0 150V126Q50 106 104 130Q146 146 190 140Q250 116 300 126Q332 132 360 120V150Z';
 const REFLECTION = 'M166 157h28M156 166h44M170 175h34M148 185h50M164 196h54M152 208h30M194 208h16';
-const RIPPLES = 'M24 172h34M64 190h44M18 204h26M318 166h24M226 200h70M312 208h28';
+const RIPPLES = 'M24 172h34M64 190h44M18 204h26M318 166h24M238 209h70M326 200h22';
 const BOAT =
   'M232 181L310 184L306 195H248Q238 192 232 181ZM268 184L269 165Q275 159 281 165L283 184ZM275 149a5 5 0 1 0 .1 0Z';
 const ROD = 'M272 171Q254 138 224 132';
@@ -90,9 +90,12 @@ function renderMoonSvg(): string {
     drawMirrored(PINE_HEIGHTS.map(drawPine).join('')),
     drawStroke(REFLECTION, colors.trophy, 2.5, { opacity: 0.6 }),
     drawStroke(RIPPLES, colors.data, 1.5, { opacity: 0.25 }),
-    drawPath(BOAT, colors.background),
-    drawStroke(ROD, colors.textMuted, 1.2),
-    drawStroke(FISHING_LINE, colors.text, 0.6, { opacity: 0.5 }),
+    drawGroup(
+      { transform: 'translate(8 9)' },
+      drawPath(BOAT, colors.background),
+      drawStroke(ROD, colors.textMuted, 1.2),
+      drawStroke(FISHING_LINE, colors.text, 0.6, { opacity: 0.5 }),
+    ),
   );
 }
 
