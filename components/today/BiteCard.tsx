@@ -6,12 +6,10 @@ import { spacing } from '../../constants/theme';
 import { findBestWindow } from '../../domain/scoring/bestWindow';
 import type { BiteForecast } from '../../hooks/today/useBiteForecast';
 import { Card } from '../ui/Card';
-import { Row } from '../ui/Layout';
-import { Text } from '../ui/Text';
 import { BiteChart } from './BiteChart';
 import { BiteScore } from './BiteScore';
 import { BestWindowCaption, HourCaption } from './ChartCaption';
-import { WeatherAge } from './WeatherAge';
+import { ForecastHeading } from './ForecastHeading';
 
 /** The screen margin, card border and card padding. Measuring instead would cost a second frame. */
 const CONTENT_INSET = spacing.lg + 1 + spacing.lg;
@@ -26,12 +24,7 @@ export function BiteCard({ forecast }: { forecast: BiteForecast }): ReactElement
 
   return (
     <Card gradient="water">
-      <Row isWrapping justify="space-between">
-        <Text role="heading" variant="overline">
-          {t('bite.title')}
-        </Text>
-        <WeatherAge forecast={forecast} />
-      </Row>
+      <ForecastHeading title={t('bite.title')} forecast={forecast} />
       <BiteScore hour={outlook.currentHour} width={width} />
       <BiteChart
         hours={outlook.hours}

@@ -10,13 +10,13 @@ import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
 import { BiteCard } from './BiteCard';
 import { CurrentConditions } from './CurrentConditions';
+import { ForecastHeading } from './ForecastHeading';
 import { LureRecommendations } from './LureRecommendations';
 import { NoSpeciesCard } from './NoSpeciesCard';
 import { HazardNotice, IceNotice } from './SafetyNotices';
 import { SolunarCard } from './SolunarCard';
 import { SpeciesPicks } from './SpeciesPicks';
 import { SpotSelector } from './SpotSelector';
-import { WeatherAge } from './WeatherAge';
 
 interface TodayContentProps {
   forecast: BiteForecast;
@@ -50,12 +50,17 @@ function PlanningSection({ forecast: { place, time } }: { forecast: BiteForecast
 }
 
 export function TodayContent({ forecast, onPressSpot }: TodayContentProps): ReactElement {
+  const { t } = useTranslation('today');
   const { currentHour } = forecast.outlook;
   const hasSpecies = currentHour.picks.length > 0;
   return (
     <>
       <HazardNotice forecast={forecast} />
-      {hasSpecies ? <BiteCard forecast={forecast} /> : <WeatherAge forecast={forecast} />}
+      {hasSpecies ? (
+        <BiteCard forecast={forecast} />
+      ) : (
+        <ForecastHeading title={t('conditions.title')} forecast={forecast} />
+      )}
       <CurrentConditions forecast={forecast} />
       <IceNotice waterTempC={currentHour.conditions.waterTempC} />
       {!hasSpecies && <NoSpeciesCard />}

@@ -18,6 +18,11 @@ test('is a later twilight when the pressure falls then', () => {
   });
 });
 
+test('skips a twilight with thunder', () => {
+  const hourly = buildHourly((hourOffset) => ({ hasThunder: hourOffset < 12 }));
+  expect(findBestWindow(buildOutlook({ hourly })).dayPart).toBe('dawn');
+});
+
 test('is limited in length when every hour scores the same', () => {
   const { startTime, endTime, dayPart } = findBestWindow(
     buildOutlook({ position: { lat: 78.2, lon: 15.6 } }),

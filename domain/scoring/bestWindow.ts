@@ -23,19 +23,21 @@ function classifyDayPart(peakHour: BiteHour, startTime: number, endTime: number)
 
 /**
  * Returns the earliest hour with the highest score, extended over the adjacent hours that are
- * within 3 points and 3 hours of it.
+ * within 3 points and 3 hours of it. Hours with thunder are skipped, since the falling pressure
+ * of a storm would otherwise favour them.
  */
 export function findBestWindow({
   currentHour,
   hours,
 }: Pick<BiteOutlook, 'currentHour' | 'hours'>): BiteWindow {
-  const peakHour = hours.reduce(
+  const safeHours = hours.filter((hour) => !hour.weather?.hasThunder);
+  const peakHour = safeHours.reduce(
     (best, hour) => (hour.score > best.score ? hour : best),
-    currentHour,
+    safeHours[0] ?? currentHour,
   );
   const isNearPeak = (startTime: number): boolean =>
     Math.abs(startTime - peakHour.startTime) <= MAX_PEAK_DISTANCE_MS &&
-    hours.some(
+    safeHours.some(
       (hour) => hour.startTime === startTime && hour.score >= peakHour.score - MAX_SCORE_DROP,
     );
 

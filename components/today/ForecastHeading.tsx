@@ -8,11 +8,7 @@ import { Badge } from '../ui/Badge';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
-export function WeatherAge({
-  forecast: { weather, time },
-}: {
-  forecast: BiteForecast;
-}): ReactElement {
+function WeatherAge({ forecast: { weather, time } }: { forecast: BiteForecast }): ReactElement {
   const { t } = useTranslation('today');
   const { formatAsOf } = useOutlookFormatters();
   const { report, source } = weather;
@@ -23,6 +19,24 @@ export function WeatherAge({
         {formatAsOf(report.fetchedAt, time)}
       </Text>
       {isStale(report, time) && <Badge label={t('bite.stale')} tone="trophy" />}
+    </Row>
+  );
+}
+
+/** A heading with the "as of" time of the weather beside it. */
+export function ForecastHeading({
+  title,
+  forecast,
+}: {
+  title: string;
+  forecast: BiteForecast;
+}): ReactElement {
+  return (
+    <Row isWrapping justify="space-between">
+      <Text role="heading" variant="overline">
+        {title}
+      </Text>
+      <WeatherAge forecast={forecast} />
     </Row>
   );
 }
