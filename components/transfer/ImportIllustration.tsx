@@ -68,5 +68,5 @@ export function ImportIllustration(): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { width: WIDTH, height: HEIGHT, alignSelf: 'center' },
-  fish: { position: 'absolute' },
+  fish: { position: 'absolute', transform: [{ scaleX: -1 }] },
 });

@@ -20,6 +20,9 @@ export interface TimeContext {
   time: number;
 }
 
+/** In a time column, "10:00-11:00" is a period and not a time with an offset. */
+const TIME_RANGE_PATTERN = /^[^:-]+(:[^:-]+)?-/;
+
 /** Returns null, with a warning, if the row has no usable date. */
 export function readCatchTime(
   reader: CellReader,
@@ -30,8 +33,7 @@ export function readCatchTime(
   const date = parseDate(dateText, context.dateOrder ?? 'dayFirst');
   if (date === null) return reader.addWarning('dateUnreadable', 'date');
 
-  const timeOfDay =
-    reader.readValue('time', parseTimeOfDay) ?? readTimeInDateCell(reader, timeText);
+  const timeOfDay = reader.readValue('time', parseTimeCell) ?? readTimeInDateCell(reader, timeText);
   const statedTimeZone = timeOfDay && (timeOfDay.timeZone ?? (context.isUtc ? 'UTC' : null));
   // A time in UTC gives the instant, and says nothing about where the fish was caught.
   const timeZone =
@@ -45,6 +47,10 @@ export function readCatchTime(
   return earliestTime > context.time
     ? reader.addWarning('dateInFuture', 'date')
     : { caughtAt, timeZone };
+}
+
+function parseTimeCell(text: string): TimeOfDay | null {
+  return TIME_RANGE_PATTERN.test(text) ? null : parseTimeOfDay(text);
 }
 
 function readTimeInDateCell(reader: CellReader, timeText: string): TimeOfDay | null {

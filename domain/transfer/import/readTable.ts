@@ -50,7 +50,20 @@ export function readTable(bytes: Uint8Array): Table {
   const [headerRow, ...rows] = header ? parseRows(text, header) : [];
   if (!headerRow || rows.length === 0)
     throw new TransferError('noRows', 'The file has no rows below its header');
-  return { headers: headerRow.cells, rows };
+  return mergeUnitsRow({ headers: headerRow.cells, rows });
+}
+
+/** Moves a first row that holds only units, such as ",,cm,kg", into the headers. */
+function mergeUnitsRow(table: Table): Table {
+  const cells = table.rows[0]?.cells ?? [];
+  const headers = table.headers.map((header, index) =>
+    cells[index] ? `${header} (${cells[index]})` : header,
+  );
+  const hasUnit = headers.some(
+    (header, index) =>
+      cells[index] && !matchHeader(table.headers[index] ?? '')?.unit && matchHeader(header)?.unit,
+  );
+  return hasUnit && !/\d/.test(cells.join('')) ? { headers, rows: table.rows.slice(1) } : table;
 }
 
 function decodeText(bytes: Uint8Array): string {

@@ -1,0 +1,219 @@
+import { assignField, assignSpecies, assignUnit } from '../../domain/transfer/import/choices';
+import { findUnit } from '../../domain/transfer/import/measurementUnits';
+import { hasTimeOfDay } from '../../domain/transfer/unknownTime';
+import { readCsvDocument } from '../../services/transfer/previewImport';
+import { previewCsv } from '../support/createPhone';
+
+/** Previews a file with one row, which holds a valid catch with cells added or replaced. */
+async function previewRow(cells, options) {
+  const row = { Date: '2026-05-02', Species: 'Walleye', ...cells };
+  const preview = await previewCsv(
+    `${Object.keys(row).join(';')}\n${Object.values(row).join(';')}`,
+    options,
+  );
+  return { ...preview, record: preview.catches[0] };
+}
+
+test('refuses a file over 20 MB without opening it', async () => {
+  const document = { name: 'log.csv', byteCount: 20_000_001, openReader: vi.fn() };
+  await expect(readCsvDocument(document)).rejects.toMatchObject({ code: 'fileTooLarge' });
+  expect(document.openReader).not.toHaveBeenCalled();
+});
+
+describe('time', () => {
+  test.each([
+    [{ Time: '6:05 AM' }, '2026-05-02T12:05Z', 'America/Denver'],
+    [{ Time: '6:05 AM', 'Time Zone': 'America/New York' }, '2026-05-02T10:05Z', 'America/New_York'],
+    [{ Date: '2026-05-02T06:05+02:00' }, '2026-05-02T04:05Z', '+02:00'],
+    [{ Date: '2026-05-02T06:05-05:00' }, '2026-05-02T11:05Z', '-05:00'],
+    [{ Date: '2026-05-02T06:05:00.000Z' }, '2026-05-02T06:05Z', 'America/Denver'],
+    [{ 'Time (UTC)': '06:05' }, '2026-05-02T06:05Z', 'America/Denver'],
+  ])('reads %o on a phone in Denver', async (cells, expectedTime, timeZone) => {
+    const { record } = await previewRow(cells, { timeZone: 'America/Denver' });
+    expect(record).toMatchObject({ caughtAt: Date.parse(expectedTime), timeZone });
+  });
+
+  test.each(['Pacific/Auckland', 'UTC', 'Pacific/Honolulu'])(
+    'a row with no time has no time of day in %s',
+    async (timeZone) => {
+      expect(hasTimeOfDay((await previewRow({}, { timeZone })).record)).toBe(false);
+    },
+  );
+
+  test('a catch at noon has a time of day', async () => {
+    expect(hasTimeOfDay((await previewRow({ Time: '12:00' })).record)).toBe(true);
+  });
+
+  test('accepts today’s date before noon', async () => {
+    expect(
+      (await previewRow({ Date: '2026-09-01' }, { timeZone: 'America/Denver' })).warnings,
+    ).toEqual([]);
+  });
+});
+
+describe('questions', () => {
+  test('one unambiguous date decides the order of the others', async () => {
+    const { openQuestions, layout } = await previewCsv('Date,Fish\n3/6/2026,Pike\n5/17/2026,Pike');
+    expect({ openQuestions, dateOrder: layout.dateOrder }).toEqual({
+      openQuestions: [],
+      dateOrder: 'monthFirst',
+    });
+  });
+
+  test.each([
+    ['no date decides it', '3/6/2026', '4/6/2026'],
+    ['the dates contradict each other', '17/5/2026', '5/18/2026'],
+  ])('asks for the date order when %s', async (_, first, second) => {
+    expect((await previewCsv(`Date,Fish\n${first},Pike\n${second},Pike`)).openQuestions).toEqual([
+      'dateOrder',
+    ]);
+  });
+
+  test('asks for units when the file states none', async () => {
+    expect((await previewRow({ Length: '20' })).openQuestions).toEqual(['units']);
+  });
+
+  test('asks for units when the other columns mix systems', async () => {
+    expect(
+      (await previewRow({ Length: '20', Weight: '3 lb', 'Water temp': '15°C' })).openQuestions,
+    ).toEqual(['units']);
+  });
+
+  test('takes the units of a bare column from the other columns', async () => {
+    expect(await previewRow({ Length: '20', 'Weight in lbs': '3' })).toMatchObject({
+      openQuestions: [],
+      record: { lengthCm: 50.8 },
+    });
+  });
+
+  test('applies the chosen units only where the header states none', async () => {
+    const { record } = await previewRow(
+      { Length: '20', 'Weight (kg)': '2' },
+      { choices: { units: 'imperial' } },
+    );
+    expect(record).toMatchObject({ lengthCm: 50.8, weightKg: 2 });
+  });
+
+  test('asks for the date column when no header names it', async () => {
+    expect((await previewCsv('Datum;Fischart\n17.5.2026;Zander')).openQuestions).toEqual([
+      'dateColumn',
+    ]);
+  });
+});
+
+describe('corrections', () => {
+  test('a column can be read in another unit', async () => {
+    const choices = assignUnit({}, 2, findUnit('weight', 'g'));
+    expect((await previewRow({ Weight: '1500' }, { choices })).record.weightKg).toBe(1.5);
+  });
+
+  test('assigning a field takes it from its previous column', async () => {
+    const cells = { Name: 'Sauger' };
+    const choices = assignField({}, (await previewRow(cells)).layout, 2, 'species');
+    expect((await previewRow(cells, { choices })).layout.columns.map(({ field }) => field)).toEqual(
+      ['date', null, 'species'],
+    );
+  });
+
+  test('a column added to the notes keeps its header', async () => {
+    const { record } = await previewRow(
+      { Notes: 'Windy', Rod: 'Medium' },
+      { choices: { fields: { 3: 'notes' } } },
+    );
+    expect(record.notes).toBe('Windy\nRod: Medium');
+  });
+
+  test('an unknown name can be matched to a species', async () => {
+    const choices = assignSpecies({}, 'Bass', {
+      speciesId: 'smallmouth-bass',
+      customSpeciesName: null,
+    });
+    expect((await previewRow({ Species: 'BASS' }, { choices })).record.speciesId).toBe(
+      'smallmouth-bass',
+    );
+  });
+});
+
+describe('cells', () => {
+  test.each([
+    [{ Species: 'small mouth' }, { speciesId: 'smallmouth-bass', customSpeciesName: null }],
+    [{ Species: 'Golden Shiner' }, { speciesId: null, customSpeciesName: 'Golden Shiner' }],
+    [{ Bait: 'Leech' }, { lure: { name: 'Leech', lureTypeId: null, color: '' } }],
+    [{ lbs: '1', oz: '16' }, { weightKg: 0.90718474 }],
+    [
+      { Length: '0', Weight: 'n/a' },
+      { lengthCm: null, lengthSource: null, weightKg: null },
+    ],
+    [{ 'Kept?': 'Y' }, { isReleased: false }],
+    [{ 'Catch and Release': 'Sí' }, { isReleased: true }],
+    [
+      { Lat: '0', Lon: '0' },
+      { lat: null, lon: null },
+    ],
+    [
+      { Lat: '45', Lon: '-93' },
+      { lat: 45, lon: -93, needsConditions: false },
+    ],
+    [
+      { Length: '20 in', Pressure: '1013', 'Wind Direction': 'SW' },
+      { conditions: { pressureHpa: 1013, windDirectionDeg: 225 } },
+    ],
+  ])('reads %o', async (cells, expectedFields) => {
+    expect(await previewRow(cells)).toMatchObject({ record: expectedFields, warnings: [] });
+  });
+
+  test('distinguishes the two Spanish columns named Longitud', async () => {
+    const { catches } = await previewCsv(
+      'Fecha,Especies,Latitud,Longitud,Longitud\n2 de may de 2026,Lucio,40.5,-3.5,70 cm',
+    );
+    expect(catches).toMatchObject([{ lon: -3.5, lengthCm: 70 }]);
+  });
+});
+
+describe('problems', () => {
+  test.each([
+    ['dateMissing', { Date: '' }],
+    ['dateUnreadable', { Date: 'Total' }],
+    ['dateInFuture', { Date: '2026-09-02' }],
+    ['noFish', { Species: '' }],
+    ['noFish', { Quantity: '0' }],
+    ['quantityInvalid', { Quantity: '501' }],
+    ['extraCells', { Notes: 'calm; sunny' }],
+  ])('leaves out a row with %s: %o', async (code, cells) => {
+    expect(await previewRow(cells)).toMatchObject({
+      catches: [],
+      warnings: [{ rowNumber: 2, code }],
+    });
+  });
+
+  test.each([
+    ['unreadable', 'Length', 'huge'],
+    ['unreadable', 'Time', '10:00-11:00'],
+    ['outOfRange', 'Weight', '-5 kg'],
+    ['oversized', 'Length', '60 in'],
+    ['positionIncomplete', 'Latitude', '45'],
+    ['timeZoneUnknown', 'Time Zone', 'CST'],
+  ])('keeps the catch and reports %s for %s %s', async (code, column, value) => {
+    expect(await previewRow({ [column]: value })).toMatchObject({
+      catches: [{ speciesId: 'walleye' }],
+      warnings: [{ rowNumber: 2, code, column, value }],
+    });
+  });
+
+  test('drops both coordinates when one is impossible', async () => {
+    expect((await previewRow({ Lat: '45', Lon: '-930' })).record).toMatchObject({
+      lat: null,
+      lon: null,
+    });
+  });
+
+  test('cuts notes to the length that can sync', async () => {
+    expect((await previewRow({ Notes: 'a'.repeat(2500) })).record.notes).toHaveLength(2000);
+  });
+
+  test('refuses quantities that add up to over 50,000', async () => {
+    await expect(
+      previewCsv(`Date,Fish,Qty${'\n2026-05-02,Perch,500'.repeat(101)}`),
+    ).rejects.toMatchObject({ code: 'tooManyRows' });
+  });
+});
