@@ -1,10 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { spacing } from '../../constants/theme';
 import type { Angler } from '../../domain/community/anglers';
 import type { AnglerListState } from '../../hooks/community/useAnglers';
+import { listStyles } from './listStyles';
 import { LoadFailure } from './LoadFailure';
 import { AnglerListSkeleton } from './Skeletons';
 
@@ -29,13 +29,9 @@ export function AnglerList<Item extends Angler>({
       data={state.anglers}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderAngler(item)}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={<View style={listStyles.placeholder}>{renderPlaceholder()}</View>}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={listStyles.content}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-});

@@ -1,13 +1,14 @@
 import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, StyleSheet } from 'react-native';
+import { RefreshControl } from 'react-native';
 
-import { colors, spacing } from '../../constants/theme';
+import { colors } from '../../constants/theme';
 import type { LoadState } from '../../hooks/community/loadState';
 import { useCommunityRefresh } from '../../hooks/community/useCommunityRefresh';
 import type { Paging } from '../../hooks/community/usePagedQuery';
 import { Notice } from '../ui/Notice';
+import { listStyles } from './listStyles';
 import { LoadFailure } from './LoadFailure';
 
 interface PagedListProps<Item> {
@@ -64,7 +65,8 @@ export function PagedList<Item extends { id: string }>({
       renderItem={renderItem}
       ListHeaderComponent={header}
       ListFooterComponent={renderFooter()}
-      contentContainerStyle={styles.content}
+      ListFooterComponentStyle={items.length === 0 && !header && listStyles.placeholder}
+      contentContainerStyle={listStyles.content}
       // The default would keep new items above the viewport after a refresh.
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReachedThreshold={1.5}
@@ -85,7 +87,3 @@ export function PagedList<Item extends { id: string }>({
 function getItemId({ id }: { id: string }): string {
   return id;
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xxl },
-});

@@ -79,9 +79,8 @@ function TacticRow({ tactic }: { tactic: Tactic }): ReactElement {
           <Row key={id}>
             <LureIllustration lureTypeId={id} width={36} />
             <Text isFlexible variant="caption">
-              {getLureType(id).name}
+              {t('tactics.lureCount', { name: getLureType(id).name, count })}
             </Text>
-            <Text variant="small">{t('tactics.fishCount', { count })}</Text>
           </Row>
         ))}
         {lureTypes.length === 0 && <Text variant="caption">{t('tactics.noLure')}</Text>}

@@ -10,6 +10,13 @@ export function updateCachedPost(
   postId: string,
   updatePost: (post: FeedPost) => FeedPost,
 ): void {
+  // A fetch that is under way would overwrite the update with the data from before it.
+  for (const queryKey of [FEED_KEY, [...POST_KEY, postId]]) {
+    void queryClient.cancelQueries({
+      queryKey,
+      predicate: ({ state }) => state.data !== undefined,
+    });
+  }
   updateCachedPages<FeedPost>(queryClient, FEED_KEY, (posts) =>
     posts.map((post) => (post.id === postId ? updatePost(post) : post)),
   );

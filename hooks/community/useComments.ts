@@ -94,6 +94,7 @@ export function useCommentDraft(postId: string): CommentDraft {
         ...post,
         commentCount: post.commentCount + 1,
       }));
+      void queryClient.invalidateQueries({ queryKey: [...COMMENTS_KEY, postId] });
     },
   });
 
