@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -21,6 +22,7 @@ export function EmptyLog({ view }: { view: keyof typeof PICTURES }): ReactElemen
         title={t(`empty.${view}.title`)}
         message={t(`empty.${view}.message`)}
         action={{ label: t('empty.action'), icon: 'plus', onPress: openNewCatch }}
+        secondaryAction={{ label: t('empty.import'), onPress: () => router.push('/import') }}
       />
     </ScrollView>
   );

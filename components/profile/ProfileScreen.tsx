@@ -5,6 +5,7 @@ import { useFocusedCatches } from '../../hooks/log/useFocusedCatches';
 import { useStores } from '../../hooks/useStores';
 import { AccountSection } from '../account/AccountSection';
 import { BadgesSection } from '../achievements/BadgesSection';
+import { DataSection } from '../transfer/DataSection';
 import { RecordsNotice } from '../ui/RecordsNotice';
 import { Screen } from '../ui/Screen';
 import { Skeleton } from '../ui/Skeleton';
@@ -25,6 +26,7 @@ export function ProfileScreen(): ReactElement {
         {status === 'ready' && <ProfileStats catches={records} />}
         {status === 'ready' && <BadgesSection catches={records} />}
         <UnitsSection />
+        <DataSection />
         <CommunitySection />
         <AboutSection />
       </AccountSection>

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UNIT_SYSTEMS, type UnitSystem } from '../../domain/units';
+import { UNIT_SYSTEMS } from '../../domain/units';
 import { useSettings } from '../../hooks/useSettings';
 import { useStores } from '../../hooks/useStores';
-import { useToast } from '../../hooks/useToast';
-import { reportError } from '../../services/reportError';
+import { useWriteFeedback } from '../../hooks/useWriteFeedback';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { Text } from '../ui/Text';
@@ -14,14 +13,7 @@ export function UnitsSection(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { settings } = useStores();
   const { units } = useSettings();
-  const showToast = useToast();
-
-  function saveUnits(selectedUnits: UnitSystem): void {
-    settings.update({ units: selectedUnits }).catch((error: unknown) => {
-      reportError(error);
-      showToast({ message: t('common:saveFailed') });
-    });
-  }
+  const awaitWrite = useWriteFeedback();
 
   return (
     <Section title={t('units.title')}>
@@ -29,7 +21,7 @@ export function UnitsSection(): ReactElement {
         label={t('units.title')}
         segments={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}.name`) }))}
         value={units}
-        onChange={saveUnits}
+        onChange={(selectedUnits) => awaitWrite(settings.update({ units: selectedUnits }))}
       />
       <Text variant="caption" color="textMuted">
         {t(`units.${units}.description`)}

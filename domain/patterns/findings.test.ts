@@ -54,6 +54,12 @@ test('catches with an unknown trait are counted separately', () => {
   });
 });
 
+test('catches imported without a time give no claim about the time of day', () => {
+  const catches = buildCatches(6, onLure('jig-head'), '2026-06-15T12:00:00.001');
+
+  expect(listTraits(catches)).toEqual(['lureType']);
+});
+
 test('a deleted spot gives no claim', () => {
   expect(listTraits(buildCatches(6, { spotId: 'deleted-spot' }))).not.toContain('spot');
 });

@@ -1,12 +1,14 @@
 import { getCatchPosition, type Catch } from '../catches';
 import { isDaylight } from '../scoring/sunEvents';
 import { HOUR_MS, toWallClockDate } from '../time';
+import { hasTimeOfDay } from '../transfer/unknownTime';
 
 export type CatchDayPart = 'dawn' | 'morning' | 'afternoon' | 'evening' | 'dusk' | 'night';
 
-/** Returns the hour, from 0 to 23, in the catch's own time zone. */
-export function getCatchHour({ caughtAt, utcOffsetMinutes }: Catch): number {
-  return toWallClockDate(caughtAt, utcOffsetMinutes).getUTCHours();
+/** Returns the hour in the catch's own time zone, or null if it was imported without a time. */
+export function getCatchHour(record: Catch): number | null {
+  if (!hasTimeOfDay(record)) return null;
+  return toWallClockDate(record.caughtAt, record.utcOffsetMinutes).getUTCHours();
 }
 
 function getDaytimePart(hour: number): CatchDayPart {
@@ -15,8 +17,9 @@ function getDaytimePart(hour: number): CatchDayPart {
 }
 
 /** Dawn and dusk are within an hour of sunrise and sunset, so they need the catch's position. */
-export function getCatchDayPart(record: Catch): CatchDayPart {
+export function getCatchDayPart(record: Catch): CatchDayPart | null {
   const hour = getCatchHour(record);
+  if (hour === null) return null;
   const position = getCatchPosition(record);
   if (!position) return hour < 5 || hour >= 22 ? 'night' : getDaytimePart(hour);
 
