@@ -1,6 +1,7 @@
-import type { SyncedKind, SyncedRecord } from '../../domain/records';
+import type { SyncedRecord } from '../../domain/records';
 import {
   assignBackupOwner,
+  planCatchMerge,
   planMerge,
   toPrivateCatch,
   toQueuedRequest,
@@ -8,7 +9,6 @@ import {
 import type { BackupRecords } from '../../domain/transfer/backup/recordSchemas';
 import type { PhotoFiles } from '../photoFiles';
 import { reconcileTombstones } from '../storage/deleteSyncedRecord';
-import type { RecordCollection } from '../storage/recordCollection';
 import {
   loadLog,
   saveAbsentRecords,
@@ -55,7 +55,7 @@ export async function planRestore(
   await loadLog(log);
   const ownedRecords = assignBackupOwner(backup.records, log.ownerId);
   const tombstonesById = log.tombstones.getState().recordsById;
-  const catchPlan = planMerge(
+  const catchPlan = planCatchMerge(
     ownedRecords.catches,
     log.catches.getState().recordsById,
     tombstonesById,
@@ -70,11 +70,11 @@ export async function planRestore(
 
   const records: BackupRecords = {
     catches: [
-      ...catchPlan.newerRecords,
+      ...catchPlan.savedRecords,
       ...undeleteRecords(catchPlan.deletedRecords).map(toPrivateCatch),
     ],
-    tackleItems: [...tacklePlan.newerRecords, ...undeleteRecords(tacklePlan.deletedRecords)],
-    spots: planMerge(ownedRecords.spots, log.spots.getState().recordsById).newerRecords,
+    tackleItems: [...tacklePlan.savedRecords, ...undeleteRecords(tacklePlan.deletedRecords)],
+    spots: planMerge(ownedRecords.spots, log.spots.getState().recordsById).savedRecords,
     ...selectUnfinishedRecords(log, backup),
   };
   const storedPhotoKeys = new Set(await photoFiles.listKeys());
@@ -148,27 +148,24 @@ export async function restoreBackup(
   }
   await reportProgress?.(1);
 
-  await log.spots.transact((spotsById) => ({
-    savedRecords: planMerge(records.spots, spotsById).newerRecords,
-  }));
-  await saveNewerRecords(log, 'tackleItems', records.tackleItems);
-  await saveNewerRecords(log, 'catches', records.catches);
-  await saveAbsentRecords(log.drafts, records.drafts);
-  await saveAbsentRecords(log.identifications, records.identifications.map(toQueuedRequest));
+  await saveRecords(log, records);
   return { counts: { ...counts, photos: counts.photos - damagedPhotoCount }, damagedPhotoCount };
 }
 
-/** Compares again inside the write, because a sync may have changed the log since the plan. */
-async function saveNewerRecords(
-  log: LogCollections,
-  kind: SyncedKind,
-  backupRecords: readonly SyncedRecord[],
-): Promise<void> {
-  const { tombstones } = log;
-  const records: RecordCollection<SyncedRecord> = log[kind];
-  await records.transact((recordsById) => ({
-    savedRecords: planMerge(backupRecords, recordsById, tombstones.getState().recordsById)
-      .newerRecords,
-  }));
-  await reconcileTombstones({ kind, records, tombstones });
+/** Compares again inside each write, because a sync may have changed the log since the plan. */
+async function saveRecords(log: LogCollections, records: BackupRecords): Promise<void> {
+  const { catches, spots, tackleItems, tombstones } = log;
+  const tombstonesById = tombstones.getState().recordsById;
+  await spots.transact((spotsById) => planMerge(records.spots, spotsById));
+  await tackleItems.transact((itemsById) =>
+    planMerge(records.tackleItems, itemsById, tombstonesById),
+  );
+  await catches.transact((catchesById) =>
+    planCatchMerge(records.catches, catchesById, tombstonesById),
+  );
+  await saveAbsentRecords(log.drafts, records.drafts);
+  await saveAbsentRecords(log.identifications, records.identifications.map(toQueuedRequest));
+
+  await reconcileTombstones({ kind: 'tackleItems', records: tackleItems, tombstones });
+  await reconcileTombstones({ kind: 'catches', records: catches, tombstones });
 }

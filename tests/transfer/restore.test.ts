@@ -124,6 +124,46 @@ describe('a catch deleted since the backup', () => {
   });
 });
 
+describe('the location of a catch', () => {
+  const location = { spotId: 'spot-0', lat: 44.962, lon: -93.522 };
+
+  async function mergeVersions(storedRecord, backupRecord, account) {
+    const phone = createPhone({ account, records: { catches: [storedRecord] } });
+    await restoreArchive(
+      phone,
+      await createBackupArchive({ account, records: { catches: [backupRecord] } }),
+    );
+    return listRecords(phone, 'catches')[0];
+  }
+
+  test('is restored to a catch that a new phone has already downloaded', async () => {
+    const editedRecord = { ...sharedRecord, notes: 'Edited', updatedAt: NOW };
+    expect(await mergeVersions(editedRecord, { ...sharedRecord, ...location }, ADA)).toEqual({
+      ...editedRecord,
+      ...location,
+    });
+  });
+
+  test('survives a newer backup from a phone that only downloaded the catch', async () => {
+    const editedRecord = { ...sharedRecord, notes: 'Edited', updatedAt: NOW };
+    expect(await mergeVersions({ ...sharedRecord, ...location }, editedRecord, ADA)).toEqual({
+      ...editedRecord,
+      ...location,
+    });
+  });
+
+  test('is linked again to a spot deleted since the backup', async () => {
+    expect(
+      await mergeVersions({ ...record, ...location, spotId: null }, { ...record, ...location }),
+    ).toMatchObject(location);
+  });
+
+  test('stays removed after a guest removed it', async () => {
+    const editedRecord = markEdited(record, NOW);
+    expect(await mergeVersions(editedRecord, { ...record, ...location })).toEqual(editedRecord);
+  });
+});
+
 describe('owners', () => {
   test('the same account gets its catch unchanged', async () => {
     const phone = createPhone({ account: ADA });

@@ -10,8 +10,8 @@ interface VersionedRecord extends StoredRecord {
 type RecordsById = ReadonlyMap<string, VersionedRecord>;
 
 export interface MergePlan<T> {
-  /** Absent from the phone, or newer than the phone's version or deletion. */
-  newerRecords: T[];
+  /** The versions to write. */
+  savedRecords: T[];
   /** Deleted on the phone after the backup's version was written. */
   deletedRecords: T[];
 }
@@ -33,9 +33,42 @@ export function planMerge<T extends VersionedRecord>(
   }
   const candidates = [...candidatesById.values()];
   return {
-    newerRecords: candidates.filter((record) => isNewer(record, tombstonesById)),
+    savedRecords: candidates.filter((record) => isNewer(record, tombstonesById)),
     deletedRecords: candidates.filter((record) => !isNewer(record, tombstonesById)),
   };
+}
+
+/** As planMerge, except that the winning version takes a location that only the other one has. */
+export function planCatchMerge(
+  backupCatches: readonly Catch[],
+  catchesById: ReadonlyMap<string, Catch>,
+  tombstonesById: RecordsById,
+): MergePlan<Catch> {
+  const { savedRecords, deletedRecords } = planMerge(backupCatches, catchesById, tombstonesById);
+  const newerCatches = savedRecords.map((record) =>
+    fillLocation(record, catchesById.get(record.id) ?? record),
+  );
+  const locatedCatches = backupCatches.flatMap((record) => {
+    const storedRecord = catchesById.get(record.id);
+    if (!storedRecord || storedRecord.updatedAt < record.updatedAt) return [];
+    const locatedRecord = fillLocation(storedRecord, record);
+    return locatedRecord === storedRecord ? [] : [locatedRecord];
+  });
+  return { savedRecords: [...newerCatches, ...locatedCatches], deletedRecords };
+}
+
+/**
+ * The spot and position never sync, so a version that came from the server lacks them. Returns
+ * record itself if otherVersion adds nothing, or if a later edit is known to have removed them.
+ */
+function fillLocation(record: Catch, otherVersion: Catch): Catch {
+  const mayBeDownloaded =
+    record.syncState !== 'local' && record.spotId === null && record.lat === null;
+  if (!mayBeDownloaded && record.updatedAt !== otherVersion.updatedAt) return record;
+
+  const spotId = record.spotId ?? otherVersion.spotId;
+  const { lat, lon } = record.lat === null ? otherVersion : record;
+  return spotId === record.spotId && lat === record.lat ? record : { ...record, spotId, lat, lon };
 }
 
 /** Returns record with no uploaded photo and no post, so that a restore publishes nothing. */
