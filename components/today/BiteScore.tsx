@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BiteHour } from '../../domain/scoring/biteOutlook';
+import { useIsNarrowScreen } from '../../hooks/today/useIsNarrowScreen';
 import { useOutlookFormatters } from '../../hooks/today/useOutlookFormatters';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
@@ -18,6 +19,7 @@ export function BiteScore({ hour, width }: { hour: BiteHour; width: number }): R
   const { t } = useTranslation('today');
   const { formatRating } = useOutlookFormatters();
   const hasPainted = useHasPainted();
+  const isNarrow = useIsNarrowScreen();
   const { score, picks } = hour;
   const rating = formatRating(score);
   const species = picks[0]?.species;
@@ -30,7 +32,7 @@ export function BiteScore({ hour, width }: { hour: BiteHour; width: number }): R
           <Text testID="bite-score" variant="display" allowFontScaling={false}>
             {score}
           </Text>
-          {score < 100 && (
+          {score < 100 && !isNarrow && (
             <Text variant="label" color="textMuted" allowFontScaling={false}>
               {t('bite.outOf')}
             </Text>

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { matchColorPattern } from '../../data/colorPatterns';
 import type { TackleSuggestion } from '../../domain/recommendations/bringNext';
 import type { LureRecommendation } from '../../domain/recommendations/recommendLures';
 import { useOutlookFormatters } from '../../hooks/today/useOutlookFormatters';
+import { ColoredLure } from '../lures/ColoredLure';
 import { LureIllustration } from '../lures/LureIllustration';
 import { Divider } from '../ui/Layout';
 import { ListRow } from '../ui/ListRow';
@@ -24,15 +24,11 @@ export function SuggestionRow({ suggestion }: { suggestion: TackleSuggestion }):
   return (
     <ListRow
       leading={
-        <LureIllustration
-          lureTypeId={item.lureTypeId}
-          colorPatternId={matchColorPattern(item.color)}
-          width={ILLUSTRATION_WIDTH}
-        />
+        <ColoredLure lureTypeId={item.lureTypeId} color={item.color} width={ILLUSTRATION_WIDTH} />
       }
       title={item.name}
       subtitle={reasons.filter(Boolean).join(' · ')}
-      onPress={() => router.push(`/lure-type/${item.lureTypeId}`)}
+      onPress={() => router.push(`/tackle-item/${item.id}`)}
     />
   );
 }

@@ -7,6 +7,7 @@ import { formatMagnitude } from '../../domain/units';
 import { getCompassPoint } from '../../domain/weather/compass';
 import { classifySky, type Sky } from '../../domain/weather/sky';
 import type { WeatherHour } from '../../domain/weather/weatherReport';
+import { useIsNarrowScreen } from '../../hooks/today/useIsNarrowScreen';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSettings } from '../../hooks/useSettings';
 import type { IconName } from '../ui/Icon';
@@ -42,6 +43,7 @@ export function ConditionsStrip({
   const { t } = useTranslation('today');
   const { formatQuantity } = useFormatters();
   const { units } = useSettings();
+  const isNarrow = useIsNarrowScreen();
   const { tempC, windKph, windDirectionDeg, pressureHpa } = weather;
   const { waterTempC, pressureTrend } = hour.conditions;
   const sky = classifySky(weather);
@@ -72,5 +74,12 @@ export function ConditionsStrip({
       label: t(`conditions.pressure.${pressureTrend ?? 'unknown'}`),
     },
   ];
-  return <StatStrip stats={stats.filter((stat) => stat !== false)} />;
+  const knownStats = stats.filter((stat) => stat !== false);
+  if (!isNarrow || knownStats.length < 4) return <StatStrip stats={knownStats} />;
+  return (
+    <>
+      <StatStrip stats={knownStats.slice(0, 2)} />
+      <StatStrip stats={knownStats.slice(2)} />
+    </>
+  );
 }

@@ -1,18 +1,17 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { summarizePick } from '../../domain/scoring/scoreBreakdown';
 import type { ScoringConditions, SpeciesPick } from '../../domain/scoring/speciesScore';
+import { useIsNarrowScreen } from '../../hooks/today/useIsNarrowScreen';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { ScoreRing } from './ScoreRing';
-
-const NARROW_SCREEN_WIDTH = 360;
 
 interface SpeciesPickRowProps {
   pick: SpeciesPick;
@@ -26,7 +25,7 @@ export function SpeciesPickRow({
   onPressScore,
 }: SpeciesPickRowProps): ReactElement {
   const { t } = useTranslation('today');
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrowScreen();
   const { species, score } = pick;
   return (
     <Row gap="xxs">

@@ -1,9 +1,7 @@
-import { useTranslation } from 'react-i18next';
-
 import type { WaterDescription } from '../../domain/currentPlace';
 import type { Spot } from '../../domain/spots';
 import { useStores } from '../useStores';
-import { useToast } from '../useToast';
+import { useWriteFeedback } from '../useWriteFeedback';
 import { usePlaceSelection } from './usePlaceSelection';
 
 type WaterChange = Partial<Pick<Spot, 'clarity' | 'cover'>>;
@@ -17,14 +15,13 @@ export function useWater(): WaterDescription {
 
 /** Returns a function that saves a change to the selected spot, if there is one. */
 export function useChangeWater(): (change: WaterChange) => void {
-  const { t } = useTranslation();
   const { spots, placeSelection } = useStores();
   const { spot } = usePlaceSelection();
-  const showToast = useToast();
+  const awaitWrite = useWriteFeedback();
   return (change) => {
     const write = spot
       ? spots.update(spot.id, (current) => ({ ...current, ...change, updatedAt: Date.now() }))
       : placeSelection.update(change);
-    write.catch(() => showToast({ message: t('saveFailed') }));
+    void awaitWrite(write);
   };
 }

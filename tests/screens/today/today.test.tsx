@@ -105,6 +105,16 @@ test('a recommended lure that the angler owns is marked', async () => {
   expect(await within(card).findByText('In your box')).toBeVisible();
 });
 
+test('the tackle box suggests owned lures to bring and names a missing type', async () => {
+  const state = { records: createSampleRecords(12), deviceValues: buildCachedState(0) };
+  await renderApp('/tackle', createTestServices(state));
+
+  const card = within(await screen.findByTestId('bring-next'));
+
+  expect(await card.findAllByText(/\d+ catch(es)?$/)).not.toHaveLength(0);
+  expect(card.getByText(/^Missing: /)).toBeVisible();
+});
+
 test('a catch logged offline gets its conditions on reconnect', async () => {
   const [record] = createSampleRecords(1).catches;
   const catches = [{ ...record, conditions: UNKNOWN_CONDITIONS, needsConditions: true }];
