@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SyncedKind, SyncedRecord } from '../domain/records';
-import { reportError } from '../services/reportError';
 import {
   deleteSyncedRecord,
   restoreSyncedRecord,
@@ -9,6 +8,7 @@ import {
 } from '../services/storage/deleteSyncedRecord';
 import { useStores } from './useStores';
 import { useToast } from './useToast';
+import { useWriteFeedback } from './useWriteFeedback';
 
 /** Returns a function that deletes a record, offers undo under message, and tells if it did. */
 export function useUndoableDelete(
@@ -17,23 +17,18 @@ export function useUndoableDelete(
   const { t } = useTranslation();
   const stores = useStores();
   const showToast = useToast();
+  const confirmWrite = useWriteFeedback();
   const collection: SyncedCollection<SyncedRecord> = {
     kind,
     records: stores[kind],
     tombstones: stores.tombstones,
   };
 
-  function handleError(error: unknown): false {
-    reportError(error);
-    showToast({ message: t('saveFailed') });
-    return false;
-  }
-
-  return (record, message) =>
-    deleteSyncedRecord(collection, record, Date.now()).then(() => {
-      const restoreRecord = (): unknown =>
-        restoreSyncedRecord(collection, record, Date.now()).catch(handleError);
-      showToast({ message, action: { label: t('undo'), onPress: restoreRecord } });
-      return true;
-    }, handleError);
+  return async (record, message) => {
+    const isDeleted = await confirmWrite(deleteSyncedRecord(collection, record, Date.now()));
+    const restoreRecord = (): unknown =>
+      confirmWrite(restoreSyncedRecord(collection, record, Date.now()));
+    if (isDeleted) showToast({ message, action: { label: t('undo'), onPress: restoreRecord } });
+    return isDeleted;
+  };
 }

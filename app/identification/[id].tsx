@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CatchFormScreen } from '../../components/catchForm/CatchFormScreen';
 import { DiscardPhotoButton } from '../../components/identify/DiscardPhotoButton';
+import { LureResultScreen } from '../../components/identify/LureResultScreen';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { LoadingScreen } from '../../components/ui/LoadingScreen';
 import { Screen } from '../../components/ui/Screen';
@@ -35,6 +36,7 @@ export default function IdentificationRoute(): ReactElement {
       </Screen>
     );
   }
+  if (request.mode === 'lure') return <LureResultScreen request={request} />;
   return (
     <CatchFormScreen
       title={t('result.title')}

@@ -6,7 +6,7 @@ import type { CatchLure } from '../../domain/catches';
 import { toCatchLure } from '../../domain/tackle';
 import type { CatchFormState } from '../../hooks/catches/useCatchForm';
 import { useTackleItems } from '../../hooks/useRecords';
-import { CatchLureIllustration } from '../catches/CatchLureIllustration';
+import { ColoredLure } from '../lures/ColoredLure';
 import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
 import { Notice } from '../ui/Notice';
@@ -70,7 +70,11 @@ export function LureField({ form }: { form: CatchFormState }): ReactElement {
         value={lure?.name ?? null}
         placeholder={t('form.chooseLure')}
         icon="hook"
-        leading={lure?.lureTypeId && <CatchLureIllustration lure={lure} width={51} />}
+        leading={
+          lure?.lureTypeId && (
+            <ColoredLure lureTypeId={lure.lureTypeId} color={lure.color} width={51} />
+          )
+        }
         onPress={() => setIsPickerOpen(true)}
       />
       <ListSheet
@@ -82,7 +86,7 @@ export function LureField({ form }: { form: CatchFormState }): ReactElement {
           <ListRow
             title={item.name}
             subtitle={item.color || undefined}
-            leading={<CatchLureIllustration lure={item} width={72} />}
+            leading={<ColoredLure lureTypeId={item.lureTypeId} color={item.color} width={72} />}
             isSelected={item.id === tackleItemId}
             onPress={() => selectLure(toCatchLure(item), item.id)}
           />

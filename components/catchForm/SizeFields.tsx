@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { findSpecies } from '../../data/species';
 import { parseMeasurements } from '../../domain/catchForm/measurements';
 import { estimateWeightKg } from '../../domain/species';
-import { formatQuantity, getUnitSymbol } from '../../domain/units';
+import { formatMagnitude, formatQuantity, getUnitSymbol } from '../../domain/units';
 import type { CatchFormState } from '../../hooks/catches/useCatchForm';
+import { MeasureButton } from '../measure/MeasureButton';
 import { Row } from '../ui/Layout';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
@@ -13,6 +14,7 @@ import { NumberField, PUNCTUATED_KEYBOARD } from './NumberField';
 
 export function SizeFields({
   form,
+  photoUri,
 }: {
   form: CatchFormState;
   photoUri: string | null;
@@ -39,6 +41,18 @@ export function SizeFields({
         hint={isLengthEstimated ? t('form.lengthEstimated') : undefined}
         onChangeText={(length) => form.changeValues({ length, isLengthEstimated: false })}
       />
+      {photoUri !== null && (
+        <MeasureButton
+          photoUri={photoUri}
+          units={units}
+          onMeasured={(measuredCm) =>
+            form.changeValues({
+              length: formatMagnitude('length', measuredCm, units),
+              isLengthEstimated: true,
+            })
+          }
+        />
+      )}
       <Row gap="md" align="flex-start">
         <NumberField
           isFlexible

@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { findSpecies } from '../../data/species';
 import { getCatchDayNumber, type Catch } from '../../domain/catches';
+import { hasTimeOfDay } from '../../domain/transfer/unknownTime';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpots } from '../../hooks/useRecords';
+import { ColoredLure } from '../lures/ColoredLure';
 import { Card } from '../ui/Card';
 import { ListRow } from '../ui/ListRow';
-import { CatchLureIllustration } from './CatchLureIllustration';
 
 /** When, with what and where a fish was caught, with links to its spot and species. */
 export function CatchFacts({ record }: { record: Catch }): ReactElement {
@@ -23,14 +24,20 @@ export function CatchFacts({ record }: { record: Catch }): ReactElement {
       <ListRow
         icon="clock-outline"
         title={formatDay(getCatchDayNumber(record))}
-        subtitle={formatTime(record.caughtAt, record.utcOffsetMinutes)}
+        subtitle={
+          hasTimeOfDay(record) ? formatTime(record.caughtAt, record.utcOffsetMinutes) : undefined
+        }
       />
       {lure && (
         <ListRow
           icon="hook"
           title={lure.name}
           subtitle={lure.color || undefined}
-          trailing={lure.lureTypeId && <CatchLureIllustration lure={lure} width={66} />}
+          trailing={
+            lure.lureTypeId && (
+              <ColoredLure lureTypeId={lure.lureTypeId} color={lure.color} width={66} />
+            )
+          }
         />
       )}
       {spot && (

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { matchColorPattern } from '../../data/colorPatterns';
 import type { CatchLure } from '../../domain/catches';
-import { LureIllustration } from '../lures/LureIllustration';
+import { ColoredLure } from '../lures/ColoredLure';
 import { IconTile } from '../ui/IconTile';
 
 /** The lure in its own colour, or a hook for a lure or bait that has no type. */
@@ -14,11 +13,5 @@ export function CatchLureIllustration({
   width: number;
 }): ReactElement {
   if (!lure.lureTypeId) return <IconTile icon="hook" size={Math.min(width * 0.66, 40)} />;
-  return (
-    <LureIllustration
-      lureTypeId={lure.lureTypeId}
-      colorPatternId={matchColorPattern(lure.color) ?? undefined}
-      width={width}
-    />
-  );
+  return <ColoredLure lureTypeId={lure.lureTypeId} color={lure.color} width={width} />;
 }

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import type { Catch } from '../../domain/catches';
+import { hasTimeOfDay } from '../../domain/transfer/unknownTime';
 import { useCatchImage } from '../../hooks/catches/useCatchImage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasPainted } from '../../hooks/useHasPainted';
@@ -21,20 +22,27 @@ const THUMBNAIL_SIZE = 76;
 
 interface CatchRowProps {
   record: Catch;
+  /** Shows the date instead of the time, for a list without day headings. */
+  showsDate?: boolean;
   /** Defaults to opening the catch. */
   onPress?(): void;
 }
 
-export const CatchRow = memo(function CatchRow({ record, onPress }: CatchRowProps): ReactElement {
+export const CatchRow = memo(function CatchRow({
+  record,
+  showsDate,
+  onPress,
+}: CatchRowProps): ReactElement {
   const { t } = useTranslation('catches');
-  const { formatSpeciesName, formatTime, formatQuantity } = useFormatters();
+  const { formatSpeciesName, formatDate, formatTime, formatQuantity } = useFormatters();
   const image = useCatchImage(record);
   const hasPainted = useHasPainted();
   const spot = useSpots().recordsById.get(record.spotId ?? '');
-  const { lengthCm, weightKg, syncState } = record;
+  const { lengthCm, weightKg, syncState, caughtAt, utcOffsetMinutes } = record;
+  const time = hasTimeOfDay(record) ? formatTime(caughtAt, utcOffsetMinutes) : null;
   const length = lengthCm === null ? null : formatQuantity('length', lengthCm);
   const details = [
-    formatTime(record.caughtAt, record.utcOffsetMinutes),
+    showsDate ? formatDate(caughtAt, utcOffsetMinutes) : time,
     record.lure?.name ?? spot?.name,
   ];
 

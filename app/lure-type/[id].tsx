@@ -1,0 +1,12 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LureDetailScreen } from '../../components/lures/LureDetailScreen';
+import { MissingLureScreen } from '../../components/lures/MissingLureScreen';
+import { LURE_TYPES } from '../../data/lureTypes';
+
+export default function LureTypeRoute(): ReactElement {
+  const params = useLocalSearchParams();
+  const lureType = LURE_TYPES.find(({ id }) => id === params.id);
+  return lureType ? <LureDetailScreen lureType={lureType} /> : <MissingLureScreen />;
+}

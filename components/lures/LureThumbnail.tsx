@@ -1,0 +1,25 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, spacing } from '../../constants/theme';
+import type { LureTypeId } from '../../domain/lures';
+import { ColoredLure } from './ColoredLure';
+
+export const LureThumbnail = memo(function LureThumbnail(props: {
+  lureTypeId: LureTypeId;
+  color?: string;
+}): ReactElement {
+  return (
+    <View style={styles.thumbnail}>
+      <ColoredLure {...props} width={84} />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    padding: spacing.xs,
+    borderRadius: radii.md,
+    backgroundColor: colors.surfaceHighest,
+  },
+});
