@@ -32,6 +32,7 @@ export interface OwnerStores {
   tombstones: RecordStore<Tombstone>;
   drafts: RecordStore<CatchDraft>;
   identifications: RecordStore<IdentificationRequest>;
+  lastBackup: ValueStore<{ savedAt: number | null }>;
   profile: ValueStore<{ profile: Profile | null }>;
 }
 
@@ -60,6 +61,9 @@ export function createOwnerStores(storage: KeyValueStorage, ownerId: string): Ow
     tombstones: createRecordStore(storage, ownerId, RECORD_KINDS.tombstones),
     drafts: createRecordStore(storage, ownerId, RECORD_KINDS.drafts),
     identifications: createRecordStore(storage, ownerId, RECORD_KINDS.identifications),
+    lastBackup: createValueStore<{ savedAt: number | null }>(storage, ownerId, 'lastBackup', {
+      savedAt: null,
+    }),
     profile: createValueStore<{ profile: Profile | null }>(storage, ownerId, 'profile', {
       profile: null,
     }),

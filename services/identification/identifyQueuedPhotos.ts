@@ -1,6 +1,7 @@
 import { applyResultToCatch, localizeIdentification } from '../../domain/catchForm/suggestions';
 import type { Catch } from '../../domain/catches';
 import { isAwaitingResult, type IdentificationRequest } from '../../domain/identificationRequests';
+import { parseIdentification } from '../../domain/identificationSchema';
 import type { Identification } from '../../domain/recognition';
 import { MediaRefusedError } from '../media/mediaStore';
 import type { RecordCollection } from '../storage/recordCollection';
@@ -44,7 +45,10 @@ async function identifyPhoto(
     const key = await mediaStore.put(photoFiles.getUri(photo.photoKey), {
       purpose: 'identification',
     });
-    const result = await firebase.callFunction<Identification>('identify', { mode, key });
+    const result = parseIdentification(
+      mode,
+      await firebase.callFunction('identify', { mode, key }),
+    );
     return result.mode === 'fish'
       ? localizeIdentification(result, photo.position ?? anglerPosition)
       : result;

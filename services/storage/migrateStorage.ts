@@ -3,7 +3,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 /** Converts storage to the next format version. It runs again if the app is killed during it. */
 export type Migration = (storage: KeyValueStorage) => Promise<void>;
 
-const FORMAT_VERSION_KEY = 'formatVersion';
+export const FORMAT_VERSION_KEY = 'formatVersion';
 
 /** The migration at index i converts format version i + 1 to i + 2. */
 const MIGRATIONS: readonly Migration[] = [];

@@ -5,7 +5,7 @@ import { DEVICE_ID, getValueKey, type KeyValueStorage } from './keyValueStorage'
 import { READ_BATCH_SIZE } from './recordStorage';
 
 // Matching the raw text covers every kind of record, and damaged records too.
-const PHOTO_REFERENCE_PATTERN = /"photoKey":"([^"]+)"/g;
+export const PHOTO_REFERENCE_PATTERN = /"photoKey":"([^"]+)"/g;
 
 /** Removes each photo file to which no stored record of any owner refers. */
 export async function removeUnusedPhotos(

@@ -1,0 +1,48 @@
+import { buildCatchRecord, CATCH_TIME } from '../../tests/support/buildCatchRecord';
+import { toFormValues } from './formValues';
+import { applyResultToCatch, applyResultToForm, localizeIdentification } from './suggestions';
+
+const result = {
+  mode: 'fish',
+  candidates: [
+    { id: 'zander', confidence: 0.55 },
+    { id: 'walleye', confidence: 0.4 },
+  ],
+  issue: null,
+  length: { lengthCm: 50.8, minCm: 42, maxCm: 60 },
+};
+const unnamedCatch = buildCatchRecord({ speciesId: null });
+
+test('ranks walleye above zander in Minnesota', () => {
+  expect(localizeIdentification(result, { lat: 45, lon: -93.3 }).candidates[0].id).toBe('walleye');
+});
+
+test('fills an empty form with the species and an estimated length', () => {
+  expect(applyResultToForm(toFormValues(unnamedCatch, 'imperial'), result)).toMatchObject({
+    speciesId: 'zander',
+    length: '20',
+    isLengthEstimated: true,
+  });
+});
+
+test('fills nothing from a blurry photo', () => {
+  expect(applyResultToCatch(unnamedCatch, { ...result, issue: 'blurry' }, CATCH_TIME)).toBe(
+    unnamedCatch,
+  );
+});
+
+test('keeps the species that the angler chose', () => {
+  const record = buildCatchRecord({ speciesId: 'sauger' });
+
+  expect(applyResultToCatch(record, result, CATCH_TIME)).toBe(record);
+});
+
+test('keeps the length that the angler measured', () => {
+  const record = { ...unnamedCatch, lengthCm: 44, lengthSource: 'measured' };
+
+  expect(applyResultToCatch(record, result, CATCH_TIME)).toMatchObject({
+    speciesId: 'zander',
+    lengthCm: 44,
+    lengthSource: 'measured',
+  });
+});

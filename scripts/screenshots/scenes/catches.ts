@@ -1,0 +1,74 @@
+import type { Page } from 'playwright-core';
+
+import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
+import { renderPostPhoto } from '../../../dev/seed/renderPostPhoto';
+import { SAMPLE_PHOTO_KEY } from '../../../dev/seed/sampleIdentifications';
+import type { Catch } from '../../../domain/catches';
+import type { Scene } from '../scene';
+
+function pressButton(name: string | RegExp): (page: Page) => Promise<void> {
+  return (page) => page.getByRole('button', { name }).click();
+}
+
+export async function createScenes(): Promise<Scene[]> {
+  const records = createSampleRecords();
+  const photos = { [SAMPLE_PHOTO_KEY]: await renderPostPhoto('largemouth-bass', 0) };
+  const form = { path: '/catch/new', records };
+  const showCatch = (fields: Partial<Catch>): Partial<Scene> => ({
+    path: '/catch/catch-0',
+    photos,
+    records: {
+      ...records,
+      catches: records.catches.slice(0, 1).map((record) => ({ ...record, ...fields })),
+    },
+  });
+
+  return [
+    { name: 'catch-form', ...form, height: 1400, expectedText: 'Save catch' },
+    {
+      name: 'catch-form-errors',
+      ...form,
+      async act(page) {
+        await page.getByLabel('Length').fill('0');
+        await page.getByLabel('Weight').fill('-5');
+        await pressButton('Save catch')(page);
+      },
+      expectedText: 'Check the fields',
+    },
+    { name: 'catch-form-lures', ...form, act: pressButton(/^Lure,/), expectedText: 'Mepps Aglia' },
+    {
+      name: 'catch-form-no-lures',
+      path: '/catch/new',
+      act: pressButton(/^Lure,/),
+      expectedText: 'tackle box is empty',
+    },
+    { name: 'catch-form-spots', ...form, act: pressButton(/^Spot,/), expectedText: 'No spot' },
+    {
+      name: 'catch-saved',
+      path: '/catch/new?speciesId=brook-trout',
+      records,
+      async act(page) {
+        await page.getByLabel('Length').fill('12 1/2');
+        await pressButton('Save catch')(page);
+      },
+      expectedText: 'Catch saved',
+    },
+    {
+      name: 'catch-detail',
+      ...showCatch({ photoKey: SAMPLE_PHOTO_KEY }),
+      height: 1400,
+      expectedText: 'Conditions',
+    },
+    {
+      name: 'catch-unnamed',
+      ...showCatch({ speciesId: null }),
+      expectedText: 'What did you catch?',
+    },
+    {
+      name: 'catch-sync-failed',
+      ...showCatch({ syncState: 'failed', syncFailureReason: 'photoRefused' }),
+      expectedText: 'Sync failed',
+    },
+    { name: 'catch-missing', path: '/catch/deleted', expectedText: 'This one got away' },
+  ];
+}

@@ -1,0 +1,138 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createMemoryPhotoFiles } from '../../../dev/fakes/createMemoryPhotoFiles';
+import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
+import { buildCatchRecord } from '../../support/buildCatchRecord';
+import { createTestServices } from '../../support/createTestServices';
+import {
+  enterText,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
+
+const WALLEYE_FORM_URL = '/catch/new?speciesId=walleye';
+
+function openSampleCatch() {
+  return renderApp('/catch/catch-0', createTestServices({ records: createSampleRecords(1) }));
+}
+
+test('a catch logged with no photo, network or location is in the log after a restart', async () => {
+  const services = await renderApp(
+    '/catch/new',
+    createTestServices({ isOnline: false, position: null }),
+  );
+  await pressControl('Species, Choose a species');
+  await enterText('Search or type a name', 'walleye');
+  await pressControl(/^Walleye/, 'radio');
+  await enterText('Length', '18 1/2');
+  await pressControl('Save catch');
+  await screen.findByText('Catch saved');
+
+  await restartApp('/log', services);
+
+  expect(await screen.findByRole('button', { name: /Walleye.*18\.5 in/ })).toBeVisible();
+});
+
+test('an invalid weight is reported at its field, and the rest of the form stays', async () => {
+  await renderApp(WALLEYE_FORM_URL);
+  await enterText('Notes', 'By the big rock');
+  await enterText('Weight', '-5');
+
+  await pressControl('Save catch');
+
+  expect(await screen.findByText('Enter more than 0, or leave it empty.')).toBeVisible();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('By the big rock');
+});
+
+test('a time in the future is reported at its field', async () => {
+  await renderApp(WALLEYE_FORM_URL);
+  await pressControl(/^Time/);
+  await act(async () =>
+    fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date('2099-01-01')),
+  );
+
+  await pressControl('Save catch');
+
+  expect(await screen.findByText('That time hasn’t happened yet.')).toBeVisible();
+});
+
+test('a half-filled form is still there after the app is killed', async () => {
+  const services = await renderApp('/catch/new');
+  await enterText('Notes', 'By the big rock');
+
+  await restartApp('/catch/new', services);
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('By the big rock');
+});
+
+test('a draft that outlived its saved catch is not offered again', async () => {
+  const services = await renderApp(WALLEYE_FORM_URL);
+  await enterText('Notes', 'By the big rock');
+  services.storage.multiRemove = () => new Promise(() => undefined);
+  await pressControl('Save catch');
+  await screen.findByText('Catch saved');
+
+  await restartApp('/catch/new', services);
+
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('');
+});
+
+test('a failed storage write shows an error and keeps the form', async () => {
+  const services = await renderApp(WALLEYE_FORM_URL);
+  await enterText('Notes', 'By the big rock');
+  services.storage.multiSet = () => Promise.reject(new Error('Disk full'));
+
+  await pressControl('Save catch');
+
+  expect(await screen.findByText(/That didn’t save/)).toBeVisible();
+  expect(screen.getByLabelText('Notes')).toHaveDisplayValue('By the big rock');
+});
+
+test('"Log another" saves a repeat catch in two taps', async () => {
+  const services = await openSampleCatch();
+
+  await pressControl('Log another');
+  await pressControl('Save catch');
+
+  await screen.findByText('Catch saved');
+  const [{ speciesId, spotId, tackleItemId }, repeatCatch] = readStoredRecords(services, 'catches');
+  expect(repeatCatch).toMatchObject({ speciesId, spotId, tackleItemId });
+});
+
+test('an edit shows on the catch after going back to it', async () => {
+  await openSampleCatch();
+  await pressControl('Edit');
+  await enterText('Length', '21');
+
+  await pressControl('Save changes');
+
+  expect(await screen.findByText('21 in')).toBeVisible();
+});
+
+test('undo brings a deleted catch back', async () => {
+  const services = await openSampleCatch();
+  await pressControl('Delete catch');
+  expect(readStoredRecords(services, 'catches')).toEqual([]);
+
+  await pressControl('Undo');
+
+  await waitFor(() => expect(readStoredRecords(services, 'catches')).toHaveLength(1));
+});
+
+test('a photo opens after the documents directory has moved', async () => {
+  const services = createTestServices({
+    records: { catches: [buildCatchRecord({ photoKey: 'a.jpg' })] },
+  });
+  const photoFiles = createMemoryPhotoFiles(
+    new Map([['a.jpg', new Uint8Array(1)]]),
+    'file:///moved',
+  );
+
+  await renderApp('/catch/catch-1', { ...services, photoFiles });
+
+  expect(await screen.findByLabelText('Photo of the catch')).toHaveProp('source', [
+    { uri: 'file:///moved/a.jpg' },
+  ]);
+});

@@ -1,0 +1,125 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+
+import { createFakeMediaStore } from '../../../dev/fakes/createFakeMediaStore';
+import { SAMPLE_FISH_RESULT } from '../../../dev/seed/sampleIdentifications';
+import { createTestServices } from '../../support/createTestServices';
+import {
+  enterText,
+  pressControl,
+  readStoredRecords,
+  renderApp,
+  restartApp,
+} from '../../support/renderApp';
+
+function createServices({ cameraPermission = 'granted', ...options } = {}) {
+  const services = createTestServices(options);
+  services.camera.getPermission.mockResolvedValue(cameraPermission);
+  services.mediaStore = createFakeMediaStore(services.photoFiles);
+  services.firebase.callFunction = jest.fn(async () => SAMPLE_FISH_RESULT);
+  return services;
+}
+
+async function submitGalleryPhoto(services) {
+  await renderApp('/identify', services);
+  await pressControl('Choose from gallery');
+  return services;
+}
+
+test('the camera starts once its permission is granted', async () => {
+  await renderApp('/identify', createServices({ cameraPermission: 'undetermined' }));
+
+  await pressControl('Use the camera');
+
+  expect(await screen.findByTestId('camera-preview')).toBeOnTheScreen();
+});
+
+test('a denied camera leaves gallery import', async () => {
+  await submitGalleryPhoto(createServices({ cameraPermission: 'denied' }));
+
+  expect(await screen.findByText('Top matches')).toBeVisible();
+});
+
+test('a camera denied for good leads to Settings', async () => {
+  await renderApp('/identify', createServices({ cameraPermission: 'blocked' }));
+
+  await pressControl('Open Settings');
+
+  expect(Linking.openSettings).toHaveBeenCalled();
+});
+
+test('a photo queued offline survives a restart and is identified without overwriting typed text', async () => {
+  const services = await submitGalleryPhoto(createServices({ isOnline: false }));
+  await screen.findByText('Will identify when online');
+  await enterText('Length', '23');
+  await restartApp('/identify', services);
+  await pressControl('1 unfinished photo');
+  await pressControl(/Will identify when online/);
+
+  act(() => services.network.setOnline(true));
+
+  expect(await screen.findByRole('button', { name: 'Species, Walleye' })).toBeVisible();
+  expect(screen.getByLabelText('Length')).toHaveDisplayValue('23');
+});
+
+test('a catch saved offline without a species is named on reconnection', async () => {
+  const services = await renderApp('/identify', createServices({ isOnline: false }));
+  await pressControl('Take photo');
+  await pressControl('Save catch');
+  await screen.findByText('Mystery fish');
+
+  act(() => services.network.setOnline(true));
+
+  expect(await screen.findByRole('heading', { name: 'Walleye' })).toBeVisible();
+});
+
+test.each([
+  ['is down', () => Promise.reject(new Error('Unavailable'))],
+  ['returns garbage', async () => ({ mode: 'fish', candidates: 'none' })],
+])('the photo stays queued when the function %s', async (_description, callFunction) => {
+  const services = createServices();
+  services.firebase.callFunction = callFunction;
+
+  await submitGalleryPhoto(services);
+
+  expect(await screen.findByText(/Riffle will keep trying/)).toBeVisible();
+});
+
+test('cancelling a slow identification discards the photo', async () => {
+  const services = createServices();
+  services.mediaStore.beforePut = () => new Promise(() => undefined);
+  await submitGalleryPhoto(services);
+
+  await pressControl('Cancel');
+
+  await waitFor(() => expect(readStoredRecords(services, 'identifications')).toEqual([]));
+});
+
+test('the angler can choose another candidate', async () => {
+  await submitGalleryPhoto(createServices());
+
+  await pressControl(/^Sauger/, 'radio');
+
+  expect(await screen.findByRole('button', { name: 'Species, Sauger' })).toBeVisible();
+});
+
+test('a gallery photo from another time zone keeps its clock time', async () => {
+  const exif = { DateTimeOriginal: '2026:06:15 16:25:00', OffsetTimeOriginal: '+02:00' };
+
+  await submitGalleryPhoto(createServices({ exif }));
+
+  expect(await screen.findByText('Jun 15, 2026 · 16:25')).toBeVisible();
+});
+
+test('a gallery photo without metadata asks for the time and gets no position', async () => {
+  const services = await submitGalleryPhoto(createServices());
+  await screen.findByText('Top matches');
+  await pressControl('Time, When did you catch it?');
+  await act(async () => fireEvent(screen.getByTestId('date-time-picker'), 'confirm', new Date()));
+
+  await pressControl('Save catch');
+
+  await waitFor(() =>
+    expect(readStoredRecords(services, 'catches')).toMatchObject([{ lat: null, lon: null }]),
+  );
+});
