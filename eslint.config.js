@@ -20,7 +20,7 @@ const IMPORT_ZONES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['**/lib/', '**/.expo/', '.cache/', 'dist/']),
+  globalIgnores(['**/lib/', '**/.expo/', '.cache/', '**/dist/']),
   expoConfig,
   {
     rules: {

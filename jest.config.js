@@ -7,10 +7,12 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     modulePathIgnorePatterns: ['<rootDir>/.cache', '<rootDir>/dist'],
-    // supercluster and kdbush are ES modules, so they join the packages that the preset transforms.
+    // These packages hold ES modules or worklets, so they join those that the preset transforms.
     transformIgnorePatterns: require(
       `jest-expo/${platform}/jest-preset`,
-    ).transformIgnorePatterns.map((pattern) => pattern.replace('(?!(', '(?!(supercluster|kdbush|')),
+    ).transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', '(?!(supercluster|kdbush|@gorhom|'),
+    ),
     resolver: './tests/support/jestResolver.js',
     setupFiles: ['./tests/support/jestSetup.js'],
   })),

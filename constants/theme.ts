@@ -48,8 +48,8 @@ export const rarityColors = {
 
 export const gradients = {
   primaryButton: ['#1FE8BF', '#00BF99'],
-  data: ['#1B3760', '#0E1D35'],
-  water: ['#123C4D', '#0D1E33'],
+  data: ['#162E52', '#0E1D35'],
+  water: ['#0F3342', '#0D1E33'],
   trophy: ['#3A2C14', '#111C2E'],
   photoFade: [colors.transparent, colors.background],
 } as const;

@@ -8,7 +8,7 @@ import { useSessionStore } from './useSessionStore';
 
 /** Returns a function that switches to the guest, then deletes the records and photos of uid. */
 export function useDeleteLocalData(): (uid: string) => Promise<void> {
-  const { storage, photoFiles } = useServices();
+  const { storage, photoFiles, documents } = useServices();
   const session = useSessionStore();
   return useCallback(
     async (uid) => {
@@ -19,7 +19,8 @@ export function useDeleteLocalData(): (uid: string) => Promise<void> {
       await placeSelection.update(EMPTY_PLACE_SELECTION);
       await weatherCache.update({ reports: [] });
       await removeUnusedPhotos(storage, photoFiles);
+      await documents.removeTemporaryFiles();
     },
-    [session, storage, photoFiles],
+    [session, storage, photoFiles, documents],
   );
 }

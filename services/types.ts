@@ -11,6 +11,7 @@ import type {
   LocationService,
   NetworkMonitor,
 } from './deviceTypes';
+import type { DocumentService } from './documents';
 import type { FirebaseClient } from './firebase';
 import type { ForecastService } from './forecast';
 import type { MapViewProps } from './map';
@@ -26,6 +27,7 @@ import type { WidgetService } from './widget';
 export interface DeviceServices {
   storage: KeyValueStorage;
   photoFiles: PhotoFiles;
+  documents: DocumentService;
   network: NetworkMonitor;
   location: LocationService;
   camera: CameraService;

@@ -37,17 +37,7 @@ export function Chip({ label, onPress, isSelected, icon, hasPicker }: ChipProps)
 
 /** One line of chips that scrolls to the screen's edges, through its parent's 16 pt padding. */
 export function ChipRow({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}
-    >
-      {children}
-    </ScrollView>
-  );
+  return <ScrollView {...SCROLL_ROW_PROPS}>{children}</ScrollView>;
 }
 
 const styles = StyleSheet.create({
@@ -68,3 +58,11 @@ const styles = StyleSheet.create({
   row: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   rowContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
+
+export const SCROLL_ROW_PROPS = {
+  horizontal: true,
+  showsHorizontalScrollIndicator: false,
+  keyboardShouldPersistTaps: 'handled',
+  style: styles.row,
+  contentContainerStyle: styles.rowContent,
+} as const;

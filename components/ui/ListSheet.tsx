@@ -14,6 +14,7 @@ type ListProps<Item> = Pick<
   | 'renderItem'
   | 'keyExtractor'
   | 'numColumns'
+  | 'columnWrapperStyle'
   | 'ListEmptyComponent'
   | 'ListHeaderComponent'
   | 'ListFooterComponent'

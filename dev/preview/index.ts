@@ -20,6 +20,7 @@ import { createFakeWidget } from '../fakes/createFakeWidget';
 import { createMemoryStorage } from '../fakes/createMemoryStorage';
 import { createBrowserNetwork } from './createBrowserNetwork';
 import { DateTimePicker } from './DateTimePicker';
+import { documents } from './documents';
 import { gallery } from './gallery';
 import { MapView } from './map/MapView';
 import { openPhotoFiles } from './openPhotoFiles';
@@ -27,11 +28,17 @@ import { openPhotoFiles } from './openPhotoFiles';
 // Bottom sheets call this React Native API, which react-native-web lacks.
 Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
 
+// A phone does not scroll to an input that is focused while its sheet is still off screen.
+HTMLInputElement.prototype.focus = function focusWithoutScroll(): void {
+  HTMLElement.prototype.focus.call(this, { preventScroll: true });
+};
+
 async function startPreview(): Promise<void> {
   const scenario = window.riffleScenario;
   const device: DeviceServices = {
     storage: scenario ? createMemoryStorage(scenario.storageEntries) : AsyncStorage,
     photoFiles: await openPhotoFiles(),
+    documents,
     network: createBrowserNetwork(),
     location,
     camera,

@@ -16,6 +16,7 @@ export interface PreviewOptions extends Omit<StoredState, 'account'> {
   isCameraAllowed?: boolean;
   /** Starts as a fresh install whose storage survives a reload. Stored state is then ignored. */
   isPersistent?: boolean;
+  cpuThrottlingRate?: number;
   viewport?: { width: number; height: number };
   /** Runs before the page loads, to add request routes or init scripts. */
   prepareContext?(context: BrowserContext): Promise<unknown>;
@@ -56,10 +57,16 @@ export async function openPreview(browser: Browser, options: PreviewOptions = {}
   await context.addInitScript('window.__name = (target) => target');
   if (!options.isPersistent)
     await context.addInitScript(`window.riffleScenario = ${JSON.stringify(scenario)}`);
+  // Under Metro, a hot reload would discard the in-memory storage.
+  await context.routeWebSocket(/\/hot$/, () => undefined);
   await options.prepareContext?.(context);
 
   const page = await context.newPage();
   page.on('pageerror', (error) => console.error(`Page error at ${page.url()}: ${error.message}`));
+  if (options.cpuThrottlingRate) {
+    const session = await context.newCDPSession(page);
+    await session.send('Emulation.setCPUThrottlingRate', { rate: options.cpuThrottlingRate });
+  }
   await page.goto(path, { timeout: 300_000 });
   return page;
 }

@@ -5,6 +5,7 @@ import type { DeviceServices } from '../types';
 import { addPhoto } from './addPhoto';
 import { camera } from './camera';
 import { DateTimePicker } from './DateTimePicker';
+import { documents } from './documents';
 import { encodePhoto } from './encodePhoto';
 import { haptics } from './haptics';
 import { locale } from './locale';
@@ -20,6 +21,7 @@ export function createDeviceServices(): DeviceServices {
   return {
     storage: AsyncStorage,
     photoFiles,
+    documents,
     network: createNetworkMonitor(),
     location,
     camera,

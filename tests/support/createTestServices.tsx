@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { LOOPBACK_HOST } from '../../dev/addresses';
 import { createDevServices } from '../../dev/createDevServices';
 import { createEmulatorClient } from '../../dev/createEmulatorClient';
+import { createFakeDocuments } from '../../dev/fakes/createFakeDocuments';
 import { createFakeNetwork } from '../../dev/fakes/createFakeNetwork';
 import { createFakeNotifier } from '../../dev/fakes/createFakeNotifier';
 import { createFakePlaces } from '../../dev/fakes/createFakePlaces';
@@ -56,6 +57,7 @@ export function createTestServices(options = {}) {
       ...photoFiles,
       readBytes: async (uri) => (uri === SOURCE_PHOTO_URI ? photoBytes : photoFiles.readBytes(uri)),
     },
+    documents: createFakeDocuments(),
     network: createFakeNetwork(isOnline),
     location: {
       ...createPermission(position ? 'granted' : 'denied'),

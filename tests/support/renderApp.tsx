@@ -1,25 +1,26 @@
 import { randomUUID } from 'node:crypto';
 
-import { act, configure, fireEvent, screen } from '@testing-library/react-native';
-import { renderRouter } from 'expo-router/testing-library';
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
+import { ExpoRoot } from 'expo-router';
 import { deleteApp, getApps } from 'firebase/app';
 import { createUserWithEmailAndPassword } from 'firebase/auth';
 
 import { ServicesContext } from '../../hooks/useServices';
 import { createTestServices } from './createTestServices';
 
-configure({ asyncUtilTimeout: 45_000 });
+configure({ asyncUtilTimeout: 20_000 });
 
 afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 /** Starts the whole app at url. Passing the services of an earlier start restarts the app. */
 export async function renderApp(url = '/', services = createTestServices()) {
-  function Wrapper({ children }) {
-    return <ServicesContext value={services}>{children}</ServicesContext>;
-  }
-  renderRouter('./app', { initialUrl: url, wrapper: Wrapper });
-  // renderRouter enables fake timers, under which no request to an emulator completes.
-  jest.useRealTimers();
+  // renderRouter would enable fake timers, under which no request to an emulator completes.
+  render(
+    <ServicesContext value={services}>
+      <ExpoRoot context={getMockContext('./app')} location={url} />
+    </ServicesContext>,
+  );
   await act(() => new Promise((resolve) => setTimeout(resolve)));
   return services;
 }

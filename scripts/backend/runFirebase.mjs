@@ -14,8 +14,8 @@ const cli = spawn('firebase', process.argv.slice(2), {
     PATH: [...systemDirectories, ...localDirectories].join(delimiter),
     METADATA_SERVER_DETECTION: 'none',
     NO_UPDATE_NOTIFIER: '1',
-    // With CI set, the CLI does not fetch its message of the day.
-    CI: 'true',
+    // The CLI fetches its message of the day from this origin. A file URL keeps that off the network.
+    FIREBASE_REALTIME_URL: 'file://localhost',
     FUNCTIONS_DISCOVERY_TIMEOUT: '90',
   },
 });

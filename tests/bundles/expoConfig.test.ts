@@ -1,0 +1,53 @@
+import { runExpo } from './runExpo';
+
+const config = JSON.parse(await runExpo(['config', '--type=introspect', '--json']));
+const { ios, android } = config._internal.modResults;
+const { manifest } = android.manifest;
+
+test('iOS asks only for the camera, the photo library and location in use, each with its reason', () => {
+  const usageDescriptions = Object.entries(ios.infoPlist).filter(([key]) =>
+    key.endsWith('UsageDescription'),
+  );
+  const reason = expect.stringMatching(/^Riffle /);
+
+  expect(Object.fromEntries(usageDescriptions)).toEqual({
+    NSCameraUsageDescription: reason,
+    NSLocationWhenInUseUsageDescription: reason,
+    NSPhotoLibraryAddUsageDescription: reason,
+    NSPhotoLibraryUsageDescription: reason,
+  });
+});
+
+test('Android declares no microphone, background location or gallery reading permission', () => {
+  const permissions = manifest['uses-permission']
+    .filter(({ $: attributes }) => attributes['tools:node'] !== 'remove')
+    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''));
+
+  expect(permissions.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'VIBRATE',
+    // "Save photo to gallery" needs this on older versions of Android.
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('Android does not copy local records to its cloud backup', () => {
+  expect(manifest.application[0].$['android:allowBackup']).toBe('false');
+});
+
+test('the AsyncStorage limit of Android is raised', () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '512',
+  });
+});
+
+test('a missing setting fails the build with its name', async () => {
+  await expect(runExpo(['config'], { FIREBASE_API_KEY: '' })).rejects.toThrow(
+    'FIREBASE_API_KEY is not set',
+  );
+});
