@@ -3,25 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import type { Place, PlaceKind } from '../../domain/places';
+import type { Place } from '../../domain/places';
 import type { Position } from '../../domain/position';
 import { useNearbyPlaces } from '../../hooks/places/useNearbyPlaces';
 import { usePlaceSearch } from '../../hooks/places/usePlaceSearch';
-import type { IconName } from '../ui/Icon';
-import { ListRow } from '../ui/ListRow';
 import { ListSheet } from '../ui/ListSheet';
 import { SearchField } from '../ui/SearchField';
 import type { SheetControlProps } from '../ui/SheetModal';
 import { Text } from '../ui/Text';
+import { PlaceRow } from './PlaceRow';
 import { PlaceSearchPlaceholder } from './PlaceSearchPlaceholder';
-
-const KIND_ICONS: Record<PlaceKind, IconName> = {
-  town: 'home-city-outline',
-  lake: 'waves',
-  reservoir: 'waves',
-  river: 'wave',
-  bay: 'anchor',
-};
 
 interface PlaceSearchSheetProps extends SheetControlProps {
   /** Called before onClose. */
@@ -58,11 +49,9 @@ export function PlaceSearchSheet({
       data={places}
       keyExtractor={({ id }) => id}
       renderItem={({ item: place }) => (
-        <ListRow
-          title={place.name}
-          subtitle={[t(`places.kinds.${place.kind}`), place.areaName].filter(Boolean).join(' · ')}
-          icon={KIND_ICONS[place.kind]}
-          tone={place.kind === 'town' ? 'neutral' : 'data'}
+        <PlaceRow
+          place={place}
+          nearPosition={nearPosition}
           onPress={() => {
             onSelect(place);
             closeSheet();

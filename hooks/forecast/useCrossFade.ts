@@ -14,7 +14,11 @@ const STEP_COUNT = 4;
 const PRELOAD_OPACITY = 0.01;
 
 /** Returns two tile overlays that fade to each new current template and preload next. */
-export function useCrossFade(current: string | null, next: string | null): MapTileOverlay[] {
+export function useCrossFade(
+  current: string | null,
+  next: string | null,
+  maxOpacity: number,
+): MapTileOverlay[] {
   const [layers, setLayers] = useState<TileLayers>({
     urlTemplates: [current, next],
     visibleIndex: 0,
@@ -35,11 +39,11 @@ export function useCrossFade(current: string | null, next: string | null): MapTi
     },
   );
 
-  const opacities = [1 - step / STEP_COUNT, step / STEP_COUNT];
-  return opacities.flatMap((opacity, index) => {
+  const weights = [1 - step / STEP_COUNT, step / STEP_COUNT];
+  return weights.flatMap((weight, index) => {
     const urlTemplate = layers.urlTemplates[index];
     return urlTemplate
-      ? { id: String(index), urlTemplate, opacity: Math.max(opacity, PRELOAD_OPACITY) }
+      ? { id: String(index), urlTemplate, opacity: Math.max(weight * maxOpacity, PRELOAD_OPACITY) }
       : [];
   });
 }

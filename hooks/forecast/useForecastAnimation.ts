@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { getNextHourOffset } from '../../domain/forecast/frames';
 import type { ForecastLayer } from '../../domain/forecast/layers';
-import type { MapRegion } from '../../domain/mapRegion';
+import { estimateZoom, type MapRegion } from '../../domain/mapRegion';
 import { MINUTE_MS } from '../../domain/time';
 import type { MapTileOverlay } from '../../services/map';
 import { useDebouncedValue } from '../useDebouncedValue';
@@ -15,6 +15,10 @@ const FRAME_DURATION_MS = 800;
 
 /** Dragging the slider loads only the hours at which it rests. */
 const SLIDER_DELAY_MS = 100;
+
+/** Close in, one colour can cover the whole map, and the shoreline must show through it. */
+const LAKE_ZOOM = 9;
+const LAKE_ZOOM_OPACITY = 0.65;
 
 export interface ForecastAnimation {
   currentTime: number;
@@ -37,7 +41,8 @@ export function useForecastAnimation(layer: ForecastLayer, region: MapRegion): F
   const nextHourOffset = getNextHourOffset(shownHourOffset);
   const shownFrame = useForecastFrame({ layer, region, currentTime, hourOffset: shownHourOffset });
   const nextFrame = useForecastFrame({ layer, region, currentTime, hourOffset: nextHourOffset });
-  const tileOverlays = useCrossFade(shownFrame.urlTemplate, nextFrame.urlTemplate);
+  const maxOpacity = estimateZoom(region) >= LAKE_ZOOM ? LAKE_ZOOM_OPACITY : 1;
+  const tileOverlays = useCrossFade(shownFrame.urlTemplate, nextFrame.urlTemplate, maxOpacity);
 
   // On a weak signal, playback waits for the next hour instead of fading to a blank map.
   const isShown = shownFrame.status === 'ready' || shownFrame.status === 'missing';

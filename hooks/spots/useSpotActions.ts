@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { Position } from '../../domain/position';
 import { editSpot, type SpotDetails } from '../../domain/spots';
-import { reportError } from '../../services/reportError';
 import { deleteSpot } from '../../services/storage/deleteSpot';
 import { useServices } from '../useServices';
 import { useStores } from '../useStores';
 import { useToast } from '../useToast';
+import { useWriteFeedback } from '../useWriteFeedback';
 
 /** Each action shows a toast once it is stored. */
 export interface SpotActions {
@@ -14,24 +14,20 @@ export interface SpotActions {
   createSpot(position: Position, details: SpotDetails): Promise<void>;
   /** Rejects like createSpot. */
   updateSpot(spotId: string, details: SpotDetails): Promise<void>;
-  moveSpot(spotId: string, position: Position): void;
-  removeSpot(spotId: string): void;
+  moveSpot(spotId: string, position: Position): Promise<void>;
+  removeSpot(spotId: string): Promise<void>;
 }
 
 export function useSpotActions(): SpotActions {
-  const { t } = useTranslation(['maps', 'common']);
+  const { t } = useTranslation('maps');
   const { createId, haptics } = useServices();
   const stores = useStores();
   const showToast = useToast();
+  const awaitWrite = useWriteFeedback();
 
   function showSuccess(message: string): void {
     haptics.playSuccess();
     showToast({ message });
-  }
-
-  function showFailure(error: unknown): void {
-    reportError(error);
-    showToast({ message: t('common:saveFailed') });
   }
 
   return {
@@ -54,14 +50,13 @@ export function useSpotActions(): SpotActions {
       showSuccess(t('spots.form.saved'));
     },
 
-    moveSpot(spotId, { lat, lon }) {
-      stores.spots
-        .update(spotId, (spot) => editSpot(spot, { lat, lon }, Date.now()))
-        .then(() => showSuccess(t('spots.placement.moved')), showFailure);
+    async moveSpot(spotId, { lat, lon }) {
+      const write = stores.spots.update(spotId, (spot) => editSpot(spot, { lat, lon }, Date.now()));
+      if (await awaitWrite(write)) showSuccess(t('spots.placement.moved'));
     },
 
-    removeSpot(spotId) {
-      deleteSpot(stores, spotId).then(() => showSuccess(t('spots.deletion.done')), showFailure);
+    async removeSpot(spotId) {
+      if (await awaitWrite(deleteSpot(stores, spotId))) showSuccess(t('spots.deletion.done'));
     },
   };
 }

@@ -117,7 +117,7 @@ export function useSpotsScreen(): SpotsScreenState {
       }),
     confirmPlacement() {
       if (task === 'placeNew') return startNewSpot(camera.region);
-      moveSpot(selectedSpotId, camera.region);
+      void moveSpot(selectedSpotId, camera.region);
       endTask();
     },
   };

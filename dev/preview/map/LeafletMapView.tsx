@@ -49,7 +49,13 @@ export function LeafletMapView({
         <BaseMap />
         <PlaceLabels markerPositions={markers.map(({ position }) => position)} />
         {tileOverlays.map(({ id, urlTemplate, opacity }) => (
-          <TileLayer key={id} url={urlTemplate} opacity={opacity} maxNativeZoom={MAX_TILE_ZOOM} />
+          // Leaflet requests fractional zooms after a change of URL, so the layer is remounted.
+          <TileLayer
+            key={id + urlTemplate}
+            url={urlTemplate}
+            opacity={opacity}
+            maxNativeZoom={MAX_TILE_ZOOM}
+          />
         ))}
         {areas.map(({ id, bounds, fillColor, strokeColor, onPress }) => (
           <Rectangle
