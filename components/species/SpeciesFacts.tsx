@@ -57,7 +57,7 @@ export function SpeciesSizes({ species }: { species: Species }): ReactElement {
       />
       <Text variant="caption" color="textMuted">
         {t('species.trophyWeight', {
-          weight: convertFromMetric('weight', trophyWeightKg, units),
+          weight: Number(convertFromMetric('weight', trophyWeightKg, units).toPrecision(2)),
           unit: getUnitSymbol('weight', units),
         })}
       </Text>

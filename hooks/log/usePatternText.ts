@@ -56,10 +56,13 @@ export function usePatternText({ units, spotsById }: PatternContext): PatternTex
     }
   }
 
-  function formatCircumstance(record: Catch, trait: Trait): string {
+  function formatCircumstance(record: Catch, trait: Trait): string | null {
     if (trait === 'dayPartAndLureType')
       return `${formatCircumstance(record, 'dayPart')} ${formatCircumstance(record, 'lureType')}`;
-    if (trait === 'dayPart') return t(`patterns.dayPart.${getCatchDayPart(record)}`);
+    if (trait === 'dayPart') {
+      const dayPart = getCatchDayPart(record);
+      return dayPart && t(`patterns.dayPart.${dayPart}`);
+    }
     return t(`patterns.circumstance.${trait}`, { name: formatTraitValue(record, trait) });
   }
 

@@ -293,7 +293,7 @@ export async function createScenes(): Promise<Scene[]> {
       name: 'profile-pro',
       path: '/profile',
       login: PRO_LOGIN,
-      height: 1900,
+      height: 2200,
       expectedText: 'Your fishing',
     },
     { name: 'privacy', path: '/privacy', height: 1500, expectedText: 'Your spots stay yours.' },
