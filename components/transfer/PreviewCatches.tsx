@@ -8,6 +8,8 @@ import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { ListRow } from '../ui/ListRow';
 import { ShortList } from './ShortList';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function PreviewCatches({ catches }: { catches: readonly Catch[] }): ReactElement {
   const { t } = useTranslation('transfer');
   const { formatDate, formatTime, formatQuantity, formatSpeciesName } = useFormatters();
@@ -17,7 +19,7 @@ export function PreviewCatches({ catches }: { catches: readonly Catch[] }): Reac
     const lines = [
       [
         formatDate(caughtAt, utcOffsetMinutes),
-        hasTimeOfDay(record) && formatTime(caughtAt, utcOffsetMinutes),
+        hasTimeOfDay(record) && formatTime(caughtAt, utcOffsetMinutes).replace(' ', NO_BREAK_SPACE),
       ],
       [
         lengthCm && formatQuantity('length', lengthCm),

@@ -28,8 +28,6 @@ async function findSharedDocument({ documents }) {
   return documents.sharedDocuments[0];
 }
 
-afterEach(() => jest.restoreAllMocks());
-
 test('an ambiguous file is imported with the answers given', async () => {
   const services = await previewFile('Date,Time,Species,Length\n3/6/2025,7:00,Walleye,20');
   expect(
@@ -76,6 +74,18 @@ test('an import can be undone', async () => {
 
   await screen.findByText(/Import undone/);
   expect(readStoredRecords(services, 'catches')).toEqual([]);
+});
+
+test('a finished import leads to the log', async () => {
+  await renderWithFile('/', ONE_CATCH);
+  await pressControl('Profile');
+  await pressControl(/Import catches/);
+  await pressControl('Choose a file');
+  await pressControl('Import 1 catch');
+
+  await pressControl('See my log');
+
+  expect(await screen.findByRole('tab', { name: 'Log', selected: true })).toBeOnTheScreen();
 });
 
 test('Profile shows a backup’s time only once the angler confirms that it is saved', async () => {
