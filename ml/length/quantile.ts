@@ -1,0 +1,7 @@
+/** Returns the `fraction` quantile of `values`, interpolated linearly. `values` must not be empty. */
+export function calculateQuantile(values: number[], fraction: number): number {
+  const sorted = [...values].sort((left, right) => left - right);
+  const position = fraction * (sorted.length - 1);
+  const lower = sorted[Math.floor(position)]!;
+  return lower + (position % 1) * (sorted[Math.ceil(position)]! - lower);
+}
