@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import type { Classifier } from './classifier';
+import { ENCODER_FILE_NAME, loadEncoder, type Encoder } from './encoder';
+import type { ProductIndex } from './productIndex';
+
+/** Each head is stored in the model directory as `<name>.json`. */
+export interface Heads {
+  species: Classifier;
+  lures: Classifier;
+  products: ProductIndex;
+}
+
+export interface Model extends Heads {
+  encoder: Encoder;
+}
+
+export function getHeadPath(modelDirectory: string, name: keyof Heads): string {
+  return join(modelDirectory, `${name}.json`);
+}
+
+export function assertEncoderExists(modelDirectory: string): void {
+  const encoderPath = join(modelDirectory, ENCODER_FILE_NAME);
+  if (!existsSync(encoderPath)) {
+    throw new Error(`${encoderPath} does not exist. Run "npm run model:download".`);
+  }
+}
+
+export async function loadModel(modelDirectory: string): Promise<Model> {
+  return {
+    encoder: await loadEncoder(modelDirectory),
+    species: await readHead(modelDirectory, 'species'),
+    lures: await readHead(modelDirectory, 'lures'),
+    products: await readHead(modelDirectory, 'products'),
+  };
+}
+
+export async function readHead<Name extends keyof Heads>(
+  modelDirectory: string,
+  name: Name,
+): Promise<Heads[Name]> {
+  return JSON.parse(await readFile(getHeadPath(modelDirectory, name), 'utf8')) as Heads[Name];
+}

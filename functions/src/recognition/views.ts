@@ -1,0 +1,64 @@
+import { transformImage, type RgbImage } from './image';
+import type { SubjectRegion } from './locateSubject';
+
+const WHOLE_VIEW_AREA = 288 ** 2;
+const SUBJECT_VIEW_AREA = 256 ** 2;
+const ENCODER_STRIDE_PX = 32;
+const MIN_VIEW_EDGE_PX = 96;
+const MAX_VIEW_EDGE_PX = 640;
+const OUTSIDE_VALUE = 128;
+
+/** Scales all of `image` to the encoder's input size. */
+export function renderWholeView(image: RgbImage): Promise<RgbImage> {
+  return resizeToArea(image, WHOLE_VIEW_AREA);
+}
+
+/**
+ * Renders `region` with its long axis horizontal. The view is mirrored, which makes its errors
+ * less correlated with those of the whole view.
+ */
+export function renderSubjectView(image: RgbImage, region: SubjectRegion): Promise<RgbImage> {
+  const width = Math.ceil(region.length);
+  const height = Math.ceil(region.breadth);
+  const cosine = Math.cos(region.angle);
+  const sine = Math.sin(region.angle);
+  const pixels = new Uint8Array(3 * width * height).fill(OUTSIDE_VALUE);
+  for (let index = 0; index < width * height; index++) {
+    const along = width / 2 - (index % width) - 0.5;
+    const across = Math.floor(index / width) + 0.5 - height / 2;
+    const x = region.centerX + along * cosine - across * sine - 0.5;
+    const y = region.centerY + along * sine + across * cosine - 0.5;
+    if (x < 0 || y < 0 || x >= image.width - 1 || y >= image.height - 1) continue;
+    for (let channel = 0; channel < 3; channel++) {
+      pixels[3 * index + channel] = interpolateBilinear(image, x, y, channel);
+    }
+  }
+  return resizeToArea({ pixels, width, height }, SUBJECT_VIEW_AREA);
+}
+
+function interpolateBilinear(
+  { pixels, width }: RgbImage,
+  x: number,
+  y: number,
+  channel: number,
+): number {
+  const column = Math.floor(x);
+  const row = Math.floor(y);
+  const upperIndex = 3 * (row * width + column) + channel;
+  const lowerIndex = upperIndex + 3 * width;
+  const upper =
+    pixels[upperIndex]! + (x - column) * (pixels[upperIndex + 3]! - pixels[upperIndex]!);
+  const lower =
+    pixels[lowerIndex]! + (x - column) * (pixels[lowerIndex + 3]! - pixels[lowerIndex]!);
+  return Math.round(upper + (y - row) * (lower - upper));
+}
+
+/** Resizes `image` to about `area` pixels, with its aspect ratio rounded to whole encoder cells. */
+function resizeToArea(image: RgbImage, area: number): Promise<RgbImage> {
+  const scale = Math.sqrt(area / (image.width * image.height));
+  const [width, height] = [image.width, image.height].map((edge) => {
+    const rounded = Math.round((edge * scale) / ENCODER_STRIDE_PX) * ENCODER_STRIDE_PX;
+    return Math.min(Math.max(rounded, MIN_VIEW_EDGE_PX), MAX_VIEW_EDGE_PX);
+  });
+  return transformImage(image, (pipeline) => pipeline.resize(width, height, { fit: 'fill' }));
+}

@@ -1,0 +1,122 @@
+import { onnx } from 'onnx-proto';
+
+import { createFloatValueInfo, serializeGraph } from '../onnxGraph';
+import { readWeights, type GraphModel, type GraphNode, type Weight } from './graphModel';
+
+const { INT, INTS, STRING } = onnx.AttributeProto.AttributeType;
+const SCOPE = 'StatefulPartitionedCall/efficientnetv2-b3/';
+const FEATURE_MAP_NAME = `${SCOPE}head/mul`;
+
+/** The last layer is specialised to ImageNet's classes; earlier blocks retain shape and markings. */
+const EMBEDDING_NODE_NAMES = [
+  'blocks_22/se/Mean',
+  'blocks_25/se/Mean',
+  'blocks_28/se/Mean',
+  'blocks_31/se/Mean',
+  'head/global_average_pooling2d/Mean',
+].map((name) => SCOPE + name);
+
+/** Converts EfficientNetV2-B3 to an ONNX model with the interface that `loadEncoder` expects. */
+export function convertToOnnx(model: GraphModel, shards: Uint8Array[]): Uint8Array {
+  const weights = readWeights(model, shards);
+  const fragments = model.modelTopology.node.map((node) => convertNode(node, weights));
+  return serializeGraph({
+    name: 'efficientnetv2-b3',
+    input: [createFloatValueInfo('image', [1, 3, 'height', 'width'])],
+    output: [
+      createFloatValueInfo('embedding', [1, 'features', 1, 1]),
+      createFloatValueInfo('saliency', [1, 1, 'rows', 'columns']),
+    ],
+    initializer: fragments.flatMap((fragment) => fragment.initializer ?? []),
+    node: [...fragments.flatMap((fragment) => fragment.node ?? []), ...createOutputNodes()],
+  });
+}
+
+function createOutputNodes(): onnx.INodeProto[] {
+  return [
+    {
+      opType: 'Concat',
+      input: EMBEDDING_NODE_NAMES,
+      output: ['embedding'],
+      attribute: [{ name: 'axis', type: INT, i: 1 }],
+    },
+    { opType: 'Relu', input: [FEATURE_MAP_NAME], output: ['activations'] },
+    {
+      opType: 'ReduceL2',
+      input: ['activations'],
+      output: ['saliency'],
+      attribute: [{ name: 'axes', type: INTS, ints: [1] }],
+    },
+  ];
+}
+
+function convertNode(node: GraphNode, weights: Map<string, Weight>): onnx.IGraphProto {
+  const { input = [] } = node;
+  const output = [node.name];
+  switch (node.op) {
+    case 'Placeholder':
+      return { node: [{ opType: 'Identity', input: ['image'], output }] };
+    case '_FusedConv2D':
+    case 'FusedDepthwiseConv2dNative':
+      return convertConvolution(node, weights);
+    case 'Sigmoid':
+    case 'Mul':
+      return { node: [{ opType: node.op, input, output }] };
+    case 'AddV2':
+      return { node: [{ opType: 'Add', input, output }] };
+    case 'Mean':
+      return { node: [{ opType: 'GlobalAveragePool', input: input.slice(0, 1), output }] };
+    // Constants become initializers of their convolution, and the ImageNet classifier is omitted.
+    case 'Const':
+    case '_FusedMatMul':
+    case 'Identity':
+      return {};
+    default:
+      throw new Error(`Unsupported operation ${node.op} at node ${node.name}`);
+  }
+}
+
+function convertConvolution(node: GraphNode, weights: Map<string, Weight>): onnx.IGraphProto {
+  const [, kernelName, biasName] = node.input as [string, string, string];
+  const kernel = weights.get(kernelName)!;
+  const bias = weights.get(biasName)!;
+  const outputCount = bias.values.length;
+  const groupCount = node.op === 'FusedDepthwiseConv2dNative' ? outputCount : 1;
+  return {
+    initializer: [
+      createInitializer(kernelName, transposeKernel(kernel, outputCount)),
+      createInitializer(biasName, bias),
+    ],
+    node: [
+      {
+        opType: 'Conv',
+        input: node.input,
+        output: [node.name],
+        attribute: [
+          { name: 'auto_pad', type: STRING, s: Buffer.from('SAME_UPPER') },
+          { name: 'group', type: INT, i: groupCount },
+          { name: 'strides', type: INTS, ints: node.attr.strides?.list.i.slice(1, 3).map(Number) },
+        ],
+      },
+    ],
+  };
+}
+
+/** Reorders `kernel` from [height, width, input, output] to [output, input, height, width]. */
+function transposeKernel(kernel: Weight, outputCount: number): Weight {
+  const [height, width] = kernel.shape as [number, number];
+  const area = height * width;
+  const inputCount = kernel.values.length / area / outputCount;
+  const values = kernel.values.map((_, index) => {
+    const position = index % area;
+    const input = Math.floor(index / area) % inputCount;
+    const output = Math.floor(index / (area * inputCount));
+    return kernel.values[(position * inputCount + input) * outputCount + output]!;
+  });
+  return { shape: [outputCount, inputCount, height, width], values };
+}
+
+function createInitializer(name: string, { shape, values }: Weight): onnx.ITensorProto {
+  const rawData = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);
+  return { name, dims: shape, dataType: onnx.TensorProto.DataType.FLOAT, rawData };
+}

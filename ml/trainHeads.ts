@@ -1,0 +1,25 @@
+// Usage: npm run model:train -- [--encoder compact|full] PHOTO_DIRECTORY...
+import { writeFile } from 'node:fs/promises';
+
+import { getHeadPath, type Heads } from '../functions/src/recognition/model';
+import { createFeatureReader } from './createFeatureReader';
+import { loadTrainingSet } from './examples/loadTrainingSet';
+import { parseModelArguments } from './parseModelArguments';
+import { runCommand } from './runCommand';
+import { fitHeads } from './training/fitHeads';
+
+runCommand(async () => {
+  const { encoderName, modelDirectory, positionals: photoDirectories } = parseModelArguments();
+  const trainingSet = await loadTrainingSet(
+    photoDirectories,
+    await createFeatureReader(modelDirectory),
+  );
+  console.log(
+    `Encoded ${trainingSet.fish.length} fish and ${trainingSet.lure.length} lure examples`,
+  );
+  for (const [name, head] of Object.entries(await fitHeads(trainingSet, encoderName))) {
+    const path = getHeadPath(modelDirectory, name as keyof Heads);
+    await writeFile(path, `${JSON.stringify(head)}\n`);
+    console.log(`Wrote ${path}`);
+  }
+});

@@ -1,0 +1,84 @@
+import type { Classifier } from '../../functions/src/recognition/classifier';
+import { isCandidateLabel } from '../../functions/src/recognition/labels';
+import type { EncodedExample, Example } from '../examples/example';
+import { groupBy } from '../groupBy';
+import { createDesignMatrix, fitLinearHead, getRow } from './designMatrix';
+import { fitTemperature, type HeldOutPrediction } from './fitTemperature';
+import { solveRidge, sumProducts } from './solveRidge';
+import { balanceLabels, weighBySource } from './weighExamples';
+
+const FOLD_COUNT = 5;
+/** A held-out example is scored only when the other folds have this many photos of its label. */
+const MIN_REMAINING_PHOTO_COUNT = 8;
+
+export interface ClassifierOptions {
+  penalty: number;
+  minPrecision: number;
+  /** Examples with the same key are held out together. */
+  getGroupKey: (example: Example) => string;
+  /** The splits that the encoder was not trained on. */
+  calibrationSplits: Example['split'][];
+}
+
+/** Fits a ridge classifier to all `examples`, and calibrates it by grouped cross-validation. */
+export async function trainClassifier(
+  examples: EncodedExample[],
+  { penalty, minPrecision, getGroupKey, calibrationSplits }: ClassifierOptions,
+): Promise<Classifier> {
+  const labels = [...new Set(examples.map(({ label }) => label))].sort();
+  const matrix = createDesignMatrix(examples.map(({ embedding }) => embedding));
+  const targets = examples.map((example) => labels.map((label) => Number(label === example.label)));
+  const sourceWeights = weighBySource(examples);
+
+  const predictions: HeldOutPrediction[] = [];
+  for (const fold of splitIntoFolds(examples, getGroupKey)) {
+    const foldWeights = examples.map((example, index) =>
+      fold.has(example) ? 0 : sourceWeights[index]!,
+    );
+    const coefficients = await solveRidge(matrix.values, {
+      targets,
+      weights: balanceLabels(examples, foldWeights),
+      penalty,
+    });
+    const scoredLabels = findScoredLabels(examples.filter((example) => !fold.has(example)));
+    examples.forEach((example, index) => {
+      const { label, split } = example;
+      if (!fold.has(example) || !scoredLabels.has(label) || !calibrationSplits.includes(split))
+        return;
+      const scores = coefficients.map((vector) => sumProducts(vector, getRow(matrix, index)));
+      predictions.push({ label, scores, weight: sourceWeights[index]! });
+    });
+  }
+
+  const head = await fitLinearHead(matrix, {
+    targets,
+    weights: balanceLabels(examples, sourceWeights),
+    penalty,
+  });
+  return { labels, temperature: fitTemperature(labels, predictions, minPrecision), ...head };
+}
+
+/** Assigns the groups to folds in turn, largest first. Illustrations are never held out. */
+function splitIntoFolds(
+  examples: Example[],
+  getGroupKey: (example: Example) => string,
+): Set<Example>[] {
+  const photographed = examples.filter(({ origin }) => origin !== 'illustration');
+  const groups = [...groupBy(photographed, getGroupKey).values()].sort(
+    (left, right) => right.length - left.length,
+  );
+  return Array.from(
+    { length: FOLD_COUNT },
+    (_, fold) => new Set(groups.filter((_, index) => index % FOLD_COUNT === fold).flat()),
+  );
+}
+
+function findScoredLabels(trainingExamples: Example[]): Set<string> {
+  const photos = trainingExamples.filter(
+    ({ origin, label }) => origin === 'photo' && isCandidateLabel(label),
+  );
+  const groups = [...groupBy(photos, ({ label }) => label)];
+  return new Set(
+    groups.filter(([, group]) => group.length >= MIN_REMAINING_PHOTO_COUNT).map(([label]) => label),
+  );
+}
