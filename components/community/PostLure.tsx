@@ -2,12 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
-import { matchColorPattern } from '../../data/colorPatterns';
 import { getLureType } from '../../data/lureTypes';
 import type { CatchLure } from '../../domain/catches';
 import { toKnownLureTypeId } from '../../domain/community/posts';
-import { LureIllustration } from '../lures/LureIllustration';
-import { IconTile } from '../ui/IconTile';
+import { CatchLureIllustration } from '../catches/CatchLureIllustration';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 
@@ -17,15 +15,7 @@ export function PostLure({ lure }: { lure: CatchLure }): ReactElement {
   const [title, ...details] = [...new Set([lure.name, typeName, lure.color].filter(Boolean))];
   return (
     <Row gap="md" style={styles.panel}>
-      {lureTypeId ? (
-        <LureIllustration
-          lureTypeId={lureTypeId}
-          colorPatternId={matchColorPattern(lure.color)}
-          width={72}
-        />
-      ) : (
-        <IconTile icon="hook" />
-      )}
+      <CatchLureIllustration lure={{ ...lure, lureTypeId }} width={72} />
       <Column isFlexible>
         <Text variant="label" numberOfLines={2}>
           {title}

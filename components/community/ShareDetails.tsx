@@ -76,6 +76,9 @@ export function ShareDetails({ draft, photoUri, error, onChange }: ShareProps): 
           tone="primary"
           message={t('share.privacy', { distance: t(`share.areaWidth.${units}`) })}
         />
+        {draft.needsConditions && (
+          <Notice icon="weather-partly-cloudy" message={t('share.weatherPending')} />
+        )}
         {!isOnline && <Notice icon="wifi-off" message={t('share.offline')} />}
       </Section>
       <PlaceSearchSheet
