@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import fc from 'fast-check';
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
@@ -9,6 +11,9 @@ import { formatCsvRows } from '../../domain/transfer/formatCatchesCsv';
 import { TransferError } from '../../domain/transfer/transferError';
 import { CLARITIES, COVERS } from '../../domain/water';
 import { buildCatch, createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
+
+// Yielding between runs lets a Vitest worker answer its runner on a slow machine.
+fc.configureGlobal({ asyncAfterEach: () => setImmediate() });
 
 const SEED = 5;
 const samples = createSampleRecords(2, 'guest', NOW);
@@ -61,13 +66,11 @@ const phoneState = fc
   .map(([catches, spots, tackleItems]) => ({
     records: {
       catches: catches.map(({ record }) => record),
-      drafts: catches
-        .slice(0, 1)
-        .map(({ record }) => ({
-          id: record.id,
-          updatedAt: NOW,
-          values: toFormValues(record, 'metric'),
-        })),
+      drafts: catches.slice(0, 1).map(({ record }) => ({
+        id: record.id,
+        updatedAt: NOW,
+        values: toFormValues(record, 'metric'),
+      })),
       spots,
       tackleItems,
     },

@@ -1,3 +1,5 @@
+import { setImmediate } from 'node:timers/promises';
+
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
@@ -5,6 +7,9 @@ import { isValidRecord } from '../../domain/transfer/backup/recordSchemas';
 import { isRowSkipped } from '../../domain/transfer/import/warnings';
 import { TransferError } from '../../domain/transfer/transferError';
 import { createPhone, importCsv, previewCsv } from '../support/createPhone';
+
+// Yielding between runs lets a Vitest worker answer its runner on a slow machine.
+fc.configureGlobal({ asyncAfterEach: () => setImmediate() });
 
 const SEED = 5;
 

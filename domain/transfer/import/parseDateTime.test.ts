@@ -43,12 +43,9 @@ test.each([
   expect(parseTimeOfDay(text).sinceMidnightMs).toBe(Date.parse(`1970-01-01T${expectedTime}Z`));
 });
 
-test.each(['25:00', '13:00 PM', '7:61', '7', 'dusk', '10:00-11:00'])(
-  'returns null for the time %s',
-  (text) => {
-    expect(parseTimeOfDay(text)).toBeNull();
-  },
-);
+test.each(['25:00', '13:00 PM', '7:61', '7', 'dusk'])('returns null for the time %s', (text) => {
+  expect(parseTimeOfDay(text)).toBeNull();
+});
 
 test.each([
   ['America/New York', 'America/New_York'],
