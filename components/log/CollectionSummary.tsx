@@ -28,11 +28,11 @@ export function CollectionSummary({
   const totalCaughtCount = tiers.reduce((total, { caughtCount }) => total + caughtCount, 0);
   return (
     <Card gradient="water">
+      <Text role="heading" variant="overline" color="primary">
+        {t('collection.title')}
+      </Text>
       <Row gap="md">
         <Column accessible isFlexible testID="collection-total">
-          <Text variant="overline" color="primary" maxFontSizeMultiplier={1.1}>
-            {t('collection.title')}
-          </Text>
           <Text variant="display" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1}>
             {totalCaughtCount}
           </Text>
@@ -41,7 +41,7 @@ export function CollectionSummary({
             <Text variant="caption">{t('collection.customTotal', { count: customCount })}</Text>
           )}
         </Column>
-        <Column gap="sm">
+        <Column gap="xs">
           {tiers.map((tier) => (
             <TierCount key={tier.rarity} tier={tier} />
           ))}
