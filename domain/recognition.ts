@@ -9,7 +9,7 @@ const OUT_OF_RANGE_WEIGHT = 0.15;
 
 export interface Candidate {
   id: string;
-  /** Calibrated probability, from 0 to 1, that `id` is correct. */
+  /** A conservative estimate of the probability that `id` is correct. */
   confidence: number;
 }
 

@@ -1,7 +1,9 @@
 import { NO_SUBJECT_LABEL } from '../../functions/src/recognition/labels';
 import type { Heads } from '../../functions/src/recognition/model';
+import { trainColorHead } from '../color/trainColorHead';
 import type { EncodedExample, Example } from '../examples/example';
 import type { TrainingSet } from '../examples/loadTrainingSet';
+import { trainLengthHead } from '../length/trainLengthHead';
 import type { EncoderName } from '../modelDirectories';
 import { getProductKey } from '../photos/readPhotos';
 import { buildProductIndex } from './buildProductIndex';
@@ -23,7 +25,7 @@ export async function fitHeads(
   return {
     species: await trainClassifier([...fish, ...sampleNegatives(lure, 30)], {
       penalty: 0.6,
-      minPrecision: 0.92,
+      minPrecision: 0.91,
       getGroupKey: ({ source }) => source,
       calibrationSplits,
     }),
@@ -37,6 +39,8 @@ export async function fitHeads(
       },
     ),
     products: await buildProductIndex(lure),
+    length: await trainLengthHead(fish),
+    color: await trainColorHead(lure),
   };
 }
 

@@ -3,7 +3,7 @@ import { isCandidateLabel } from '../../functions/src/recognition/labels';
 import type { EncodedExample, Example } from '../examples/example';
 import { groupBy } from '../groupBy';
 import { createDesignMatrix, fitLinearHead, getRow } from './designMatrix';
-import { fitTemperature, type HeldOutPrediction } from './fitTemperature';
+import { fitCalibration, type HeldOutPrediction } from './fitCalibration';
 import { solveRidge, sumProducts } from './solveRidge';
 import { balanceLabels, weighBySource } from './weighExamples';
 
@@ -55,7 +55,7 @@ export async function trainClassifier(
     weights: balanceLabels(examples, sourceWeights),
     penalty,
   });
-  return { labels, temperature: fitTemperature(labels, predictions, minPrecision), ...head };
+  return { labels, ...fitCalibration(labels, predictions, minPrecision), ...head };
 }
 
 /** Assigns the groups to folds in turn, largest first. Illustrations are never held out. */

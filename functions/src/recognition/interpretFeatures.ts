@@ -5,9 +5,11 @@ import type {
   PhotoIssue,
 } from '../../../domain/recognition';
 import { classifyEmbedding } from './classifier';
+import { classifyColor } from './color/classifyColor';
 import type { PhotoFeatures } from './extractFeatures';
 import type { RgbImage } from './image';
 import { isCandidateLabel, NO_SUBJECT_LABEL } from './labels';
+import { estimateLength } from './length/estimateLength';
 import { LURE_FAMILIES } from './lureFamilies';
 import { measureSharpness } from './measureSharpness';
 import type { Heads } from './model';
@@ -31,7 +33,12 @@ export async function interpretFeatures(
   );
   const candidates = ranking.filter(({ id }) => isCandidateLabel(id)).slice(0, CANDIDATE_COUNT);
   const issue = await findIssue(image, ranking);
-  if (mode === 'fish') return { mode, candidates, issue, length: null };
+  if (mode === 'fish') {
+    const length = issue
+      ? null
+      : estimateLength(heads.length, features.embedding, candidates[0]!.id);
+    return { mode, candidates, issue, length };
+  }
   return {
     mode,
     candidates: candidates.map((candidate) => ({
@@ -39,7 +46,8 @@ export async function interpretFeatures(
       lureTypeIds: LURE_FAMILIES[candidate.id]!,
     })),
     issue,
-    colorPatternId: null,
+    colorPatternId:
+      issue === 'noSubject' ? null : await classifyColor(heads.color, image, features),
     similarProducts: issue ? [] : findSimilarProducts(heads.products, features.embedding),
   };
 }

@@ -3,7 +3,9 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
 import type { Classifier } from './classifier';
+import type { ColorHead } from './color/classifyColor';
 import { ENCODER_FILE_NAME, loadEncoder, type Encoder } from './encoder';
+import type { LengthHead } from './length/estimateLength';
 import type { ProductIndex } from './productIndex';
 
 /** Each head is stored in the model directory as `<name>.json`. */
@@ -11,6 +13,8 @@ export interface Heads {
   species: Classifier;
   lures: Classifier;
   products: ProductIndex;
+  length: LengthHead;
+  color: ColorHead;
 }
 
 export interface Model extends Heads {
@@ -34,6 +38,8 @@ export async function loadModel(modelDirectory: string): Promise<Model> {
     species: await readHead(modelDirectory, 'species'),
     lures: await readHead(modelDirectory, 'lures'),
     products: await readHead(modelDirectory, 'products'),
+    length: await readHead(modelDirectory, 'length'),
+    color: await readHead(modelDirectory, 'color'),
   };
 }
 

@@ -1,0 +1,57 @@
+import { CONFIDENCE_THRESHOLD } from '../../domain/recognition';
+import { rankLabels, type Calibration } from '../../functions/src/recognition/classifier';
+import { isCandidateLabel } from '../../functions/src/recognition/labels';
+
+/** Ascending from 0.03 to about 0.3. */
+const TEMPERATURES = Array.from({ length: 40 }, (_, index) => 0.03 * 1.06 ** index);
+/** Descending from 1 to about 0.02. */
+const ODDS_FACTORS = Array.from({ length: 40 }, (_, index) => 0.9 ** index);
+
+export interface HeldOutPrediction {
+  label: string;
+  scores: number[];
+  weight: number;
+}
+
+/**
+ * Returns the temperature of maximum likelihood, and the largest odds factor with which at least
+ * `minPrecision` of the confident `predictions` are correct.
+ */
+export function fitCalibration(
+  labels: string[],
+  predictions: HeldOutPrediction[],
+  minPrecision: number,
+): Calibration {
+  if (predictions.length === 0) {
+    throw new Error(
+      'Calibration needs held-out photos of labels that have several sources or products',
+    );
+  }
+  const losses = TEMPERATURES.map(
+    (temperature) => scoreCalibration(labels, predictions, { temperature, oddsFactor: 1 }).loss,
+  );
+  const temperature = TEMPERATURES[losses.indexOf(Math.min(...losses))]!;
+  const calibrations = ODDS_FACTORS.map((oddsFactor) => ({ temperature, oddsFactor }));
+  const isPrecise = (calibration: Calibration): boolean =>
+    scoreCalibration(labels, predictions, calibration).precision >= minPrecision;
+  return calibrations.find(isPrecise) ?? calibrations.at(-1)!;
+}
+
+function scoreCalibration(
+  labels: string[],
+  predictions: HeldOutPrediction[],
+  calibration: Calibration,
+): { loss: number; precision: number } {
+  let loss = 0;
+  let answeredWeight = 0;
+  let correctWeight = 0;
+  for (const { label, scores, weight } of predictions) {
+    const ranking = rankLabels(labels, scores, calibration);
+    loss -= weight * Math.log(ranking.find(({ id }) => id === label)!.confidence);
+    const { id, confidence } = ranking[0]!;
+    if (confidence < CONFIDENCE_THRESHOLD || !isCandidateLabel(id)) continue;
+    answeredWeight += weight;
+    if (id === label) correctWeight += weight;
+  }
+  return { loss, precision: correctWeight / answeredWeight };
+}
