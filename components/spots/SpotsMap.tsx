@@ -1,15 +1,14 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { SpotsScreenState } from '../../hooks/spots/useSpotsScreen';
 import { useSpots } from '../../hooks/useRecords';
 import { useServices } from '../../hooks/useServices';
 import { Button } from '../ui/Button';
-import { Chip } from '../ui/Chip';
+import { Chip, ChipRow } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Layout';
+import { Column } from '../ui/Layout';
 import { MapControls } from './MapControls';
 import { MapNotice } from './MapNotice';
 import { PlacementOverlay } from './PlacementOverlay';
@@ -73,7 +72,7 @@ export function SpotsMap({ state }: { state: SpotsScreenState }): ReactElement {
         <MapControls
           top={
             <>
-              <Row isWrapping style={styles.chips}>
+              <ChipRow>
                 <Chip
                   icon="earth"
                   label={t('spots.satellite')}
@@ -86,7 +85,7 @@ export function SpotsMap({ state }: { state: SpotsScreenState }): ReactElement {
                   isSelected={showsCommunity}
                   onPress={() => setShowsCommunity(!showsCommunity)}
                 />
-              </Row>
+              </ChipRow>
               {community.notice ?? firstSpotHint}
             </>
           }
@@ -112,7 +111,3 @@ export function SpotsMap({ state }: { state: SpotsScreenState }): ReactElement {
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { pointerEvents: 'box-none' },
-});

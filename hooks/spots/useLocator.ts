@@ -15,6 +15,8 @@ export interface Locator {
   requestPosition(onResult: (position: Position | null) => void): void;
   /** Like requestPosition, but explains a missing fix in a toast. */
   requirePosition(onFix: (position: Position) => void): void;
+  /** Discards the result of a pending request. Its identity is stable. */
+  cancelRequest(): void;
 }
 
 export function useLocator(): Locator {
@@ -23,7 +25,7 @@ export function useLocator(): Locator {
   const permission = usePermission(location);
   const showToast = useToast();
 
-  const { mutate, isPending } = useMutation({
+  const { mutate, reset, isPending } = useMutation({
     mutationFn: async () => {
       const state = permission.state === 'blocked' ? 'blocked' : await permission.request();
       return { state, position: await location.getPosition() };
@@ -39,6 +41,7 @@ export function useLocator(): Locator {
   return {
     hasPermission: permission.state === 'granted',
     isLocating: isPending,
+    cancelRequest: reset,
     requestPosition: (onResult) =>
       mutate(undefined, { onSettled: (result) => onResult(result?.position ?? null) }),
     requirePosition: (onFix) =>

@@ -65,8 +65,19 @@ export function useSpotsScreen(): SpotsScreenState {
   }, [spots, currentPlace]);
   const camera = useMapCamera(startRegion);
 
+  // A fix can take seconds, and must not interrupt a task that the angler has started since.
+  const { cancelRequest } = locator;
+  const startTask = useCallback(
+    (nextTask: SpotsTask) => {
+      cancelRequest();
+      if (nextTask === 'placeNew') setView('map');
+      setTask(nextTask);
+    },
+    [cancelRequest],
+  );
+
   // A sheet is drawn above every screen, so it closes when one of its links leaves this screen.
-  const endTask = useCallback(() => setTask('browse'), []);
+  const endTask = useCallback(() => startTask('browse'), [startTask]);
   useFocusEffect(useCallback(() => endTask, [endTask]));
 
   function showPosition(position: Position, spanKm: number): void {
@@ -74,14 +85,9 @@ export function useSpotsScreen(): SpotsScreenState {
     camera.showRegion(createRegion(position, spanKm));
   }
 
-  function startTask(nextTask: SpotsTask): void {
-    if (nextTask === 'placeNew') setView('map');
-    setTask(nextTask);
-  }
-
   function startNewSpot({ lat, lon }: Position): void {
     setNewSpotPosition({ lat, lon });
-    setTask('create');
+    startTask('create');
   }
 
   return {
@@ -103,11 +109,11 @@ export function useSpotsScreen(): SpotsScreenState {
     },
     inspectSpot({ id }) {
       setSelectedSpotId(id);
-      setTask('inspect');
+      startTask('inspect');
     },
     startMove(spot) {
       showPosition(spot, SHORE_SPAN_KM);
-      setTask('move');
+      startTask('move');
     },
     startNewSpotAtMyLocation: () =>
       locator.requestPosition((position) => {

@@ -84,7 +84,7 @@ test.each([
 });
 
 describe.each([MINNESOTA_TILE, MINNEAPOLIS_TILE])('the US model at zoom $z', (tile) => {
-  // Each tolerance is under the file's resolution. An offset of 0.1 cell exceeds the one for radar.
+  // Each tolerance is under the file's resolution.
   test.each([
     ['radar', 0.08],
     ['wind', 0.19],

@@ -1,6 +1,6 @@
-import type { Map as LeafletMap, Point } from 'leaflet';
+import type { Point } from 'leaflet';
 import { useState, type ReactElement } from 'react';
-import { useMapEvent } from 'react-leaflet';
+import { useMap, useMapEvent } from 'react-leaflet';
 
 import type { Position } from '../../../domain/position';
 import { HtmlMarker } from './HtmlMarker';
@@ -13,8 +13,9 @@ const MIN_SPACING = { x: 104, y: 52 };
 
 /** Labels the best-known places in view that are clear of each other and of markerPositions. */
 export function PlaceLabels({ markerPositions }: { markerPositions: Position[] }): ReactElement[] {
-  const map: LeafletMap = useMapEvent('moveend', () => setBounds(map.getBounds()));
+  const map = useMap();
   const [bounds, setBounds] = useState(() => map.getBounds());
+  useMapEvent('moveend', () => setBounds(map.getBounds()));
 
   const innerBounds = bounds.pad(-EDGE_MARGIN_RATIO);
   const toPoint = ({ lat, lon }: Position): Point => map.project([lat, lon]);

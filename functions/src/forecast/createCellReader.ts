@@ -1,7 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { GRIDS, type Grid } from './grids';
-import type { CellRange, Field, ModelSource } from './sources';
+import { RENDER_CACHE_TTL_MS, type CellRange, type Field, type ModelSource } from './sources';
 
 /** Fields are decoded and cached in square blocks of this many cells a side (64 kB). */
 const BLOCK_SIZE = 128;
@@ -18,6 +18,7 @@ interface Block {
 export function createCellReader(source: ModelSource): CellReader {
   const blockCache = new LRUCache<string, Block, { field: Field; range: CellRange }>({
     max: MAX_CACHED_BLOCK_COUNT,
+    ttl: RENDER_CACHE_TTL_MS,
     ignoreFetchAbort: true,
     fetchMethod: async (_key, _staleValue, { context: { field, range } }) => ({
       range,

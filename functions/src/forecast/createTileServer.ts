@@ -8,7 +8,7 @@ import { MINUTE_MS } from '../../../domain/time';
 import { createCellReader } from './createCellReader';
 import { encodeTile } from './encodeTile';
 import { sampleTile } from './sampleTile';
-import type { ForecastSources } from './sources';
+import { RENDER_CACHE_TTL_MS, type ForecastSources } from './sources';
 
 const LATEST_TTL_MS = 2 * MINUTE_MS;
 
@@ -36,6 +36,7 @@ export function createTileServer(sources: ForecastSources): TileServer {
 
   const tileCache = new LRUCache<string, Buffer, TileRequest>({
     max: MAX_CACHED_TILE_COUNT,
+    ttl: RENDER_CACHE_TTL_MS,
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleValue, { context }) => renderTile(context),
   });

@@ -1,8 +1,12 @@
 import type { ModelId, ModelRun, ObservedFrame } from '../../../domain/forecast/frames';
 import type { RadarRegionId } from '../../../domain/forecast/radarRegions';
 import type { Tile } from '../../../domain/forecast/tiles';
+import { MINUTE_MS } from '../../../domain/time';
 
 export const SOURCE_TIMEOUT_MS = 8000;
+
+/** Limits how long a file that was requested before its publication counts as missing. */
+export const RENDER_CACHE_TTL_MS = 10 * MINUTE_MS;
 
 /** Open-Meteo's names. Winds are in m/s, and precipitation is in mm since the previous time step. */
 export type Variable =

@@ -1,7 +1,7 @@
 import type { PlaceTable } from './placeTable';
 import { addSynonyms, countDistinctiveLetters, createSearchText, splitWords } from './placeWords';
 
-const PREFIX_LENGTH = 2;
+const PREFIX_LENGTH = 3;
 
 export interface PlaceIndex {
   table: PlaceTable;
@@ -11,7 +11,7 @@ export interface PlaceIndex {
   letterCounts: Uint8Array;
   /** For each area of the table. */
   areaTexts: string[];
-  /** The rows whose name has a word that starts with each two-letter prefix. */
+  /** The rows whose name has a word that starts with each prefix of up to three letters. */
   rowsByPrefix: Map<string, number[]>;
 }
 
@@ -39,10 +39,20 @@ export function createPlaceIndex(table: PlaceTable): PlaceIndex {
   return { table, nameTexts, letterCounts, areaTexts, rowsByPrefix };
 }
 
-/** Returns a small superset of the rows whose name matches every one of words. */
-export function findCandidateRows(index: PlaceIndex, words: readonly string[]): readonly number[] {
-  const rowLists = words
-    .filter((word) => word.length >= PREFIX_LENGTH)
-    .map((word) => index.rowsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? []);
-  return rowLists.sort((a, b) => a.length - b.length)[0] ?? [];
+/** Returns a small superset of the rows whose name matches all of words. */
+export function findCandidateRows(
+  { rowsByPrefix }: PlaceIndex,
+  words: readonly string[],
+): number[] {
+  const findRowLists = (word: string): number[][] =>
+    word.length >= PREFIX_LENGTH
+      ? [rowsByPrefix.get(word.slice(0, PREFIX_LENGTH)) ?? []]
+      : [...rowsByPrefix].filter(([prefix]) => prefix.startsWith(word)).map(([, rows]) => rows);
+  const countRows = (rowLists: number[][]): number =>
+    rowLists.reduce((count, rows) => count + rows.length, 0);
+
+  // A single letter selects too many rows to be worth searching by.
+  const alternatives = words.filter((word) => word.length > 1).map(findRowLists);
+  const [rowLists = []] = alternatives.sort((a, b) => countRows(a) - countRows(b));
+  return Array<number>().concat(...rowLists);
 }

@@ -1,7 +1,8 @@
+import { createRegion } from '../../../domain/mapRegion';
 import type { Place } from '../../../domain/places';
-import { calculateDistanceKm, type Position } from '../../../domain/position';
+import type { Position } from '../../../domain/position';
 import { findCandidateRows, type PlaceIndex } from './placeIndex';
-import { getPlace, getPosition } from './placeTable';
+import { COORDINATE_SCALE, getPlace, type PlaceTable } from './placeTable';
 import { addSynonyms, countDistinctiveLetters, createSearchText, splitWords } from './placeWords';
 
 export const MAX_RESULT_COUNT = 20;
@@ -53,6 +54,7 @@ function findBestMatches(
 
   const matchesName = createMatcher(nameWords);
   const queryText = createSearchText(addSynonyms(nameWords));
+  const calculatePenalty = origin && createDistancePenalty(table, origin);
   let matches: Match[] = [];
   let minScore = -Infinity;
 
@@ -61,11 +63,11 @@ function findBestMatches(
 
     const completeness = Math.min(letterCount / Math.max(letterCounts[row]!, 1), 1);
     let score = table.prominences[row]! + COMPLETE_NAME_BONUS * completeness ** 2;
-    // Most rows fail this comparison, which costs far less than the text and distance steps.
+    if (calculatePenalty) score -= calculatePenalty(row);
+    // Most rows fail this comparison, which costs far less than matching the text.
     if (score + IDENTICAL_NAME_BONUS <= minScore || !matchesName(nameTexts[row]!)) continue;
 
     if (nameTexts[row] === queryText) score += IDENTICAL_NAME_BONUS;
-    if (origin) score -= calculateDistancePenalty(origin, getPosition(table, row));
     if (score <= minScore) continue;
 
     matches = [...matches, { row, score }].sort(compareMatches).slice(0, MAX_RESULT_COUNT);
@@ -83,7 +85,16 @@ function compareMatches(a: Match, b: Match): number {
   return b.score - a.score;
 }
 
-function calculateDistancePenalty(origin: Position, position: Position): number {
-  const distanceKm = calculateDistanceKm(origin, position);
-  return PENALTY_PER_TENFOLD_DISTANCE * Math.log10(1 + distanceKm / NEARBY_DISTANCE_KM);
+/** Treats the earth as flat around origin, which is accurate enough to rank and far faster. */
+function createDistancePenalty(
+  { lats, lons }: PlaceTable,
+  origin: Position,
+): (row: number) => number {
+  const { latDelta, lonDelta } = createRegion(origin, NEARBY_DISTANCE_KM);
+  const degreesPerUnit = 1 / COORDINATE_SCALE;
+  return (row) => {
+    const north = (lats[row]! * degreesPerUnit - origin.lat) / latDelta;
+    const east = (lons[row]! * degreesPerUnit - origin.lon) / lonDelta;
+    return PENALTY_PER_TENFOLD_DISTANCE * Math.log10(1 + Math.sqrt(north * north + east * east));
+  };
 }

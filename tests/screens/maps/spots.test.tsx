@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createSampleRecords, SAMPLE_POSITION } from '../../../dev/seed/createSampleRecords';
 import { enterText, pressControl, readStoredRecords, renderApp } from '../../support/renderApp';
@@ -52,6 +52,20 @@ test('the add button creates a spot at the position of the phone', async () => {
   await waitForStoredSpot(services, SAMPLE_POSITION);
 });
 
+test('a late position fix does not move a spot that was placed by a long press', async () => {
+  const services = await openSpots();
+  let resolveFix;
+  const fix = new Promise((resolve) => (resolveFix = resolve));
+  services.location.getPosition = () => fix;
+  await pressControl('Add spot');
+  await emitMapEvent('longPress', { coordinate: { latitude: 46.2, longitude: -93.6 } });
+
+  await act(async () => resolveFix(SAMPLE_POSITION));
+  await saveSpot('Mud flat');
+
+  await waitForStoredSpot(services, { lat: 46.2, lon: -93.6 });
+});
+
 test('with location denied, the add button places the spot under a target', async () => {
   const services = await openSpots({ position: null });
 
@@ -98,13 +112,11 @@ test('moving a spot stores the centre of the map', async () => {
 });
 
 test('the sheet of a spot counts the catches of its best lure', async () => {
-  const spotCatches = catches
-    .slice(0, 3)
-    .map((record, index) => ({
-      ...record,
-      spotId: spot.id,
-      lure: index < 2 ? catches[0].lure : null,
-    }));
+  const spotCatches = catches.slice(0, 3).map((record, index) => ({
+    ...record,
+    spotId: spot.id,
+    lure: index < 2 ? catches[0].lure : null,
+  }));
   await openSpots({ records: { spots: [spot], catches: spotCatches } });
 
   await pressControl(spot.name);
