@@ -2,6 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { observeProfile, saveProfile } from '../../services/account/profileDocument';
+import { requireUser } from '../../services/account/requireUser';
 import { reportError } from '../../services/reportError';
 import { useAccount } from '../useAccount';
 import { useIsOnline } from '../useIsOnline';
@@ -19,13 +20,14 @@ export function useProfileSync(): void {
   const uid = useAccount()?.uid;
   const isOnline = useIsOnline();
   const { mutate: uploadProfile } = useMutation({
-    mutationFn: (ownerUid: string) => saveProfile(firebase.getFirestore(), ownerUid, { units }),
+    mutationFn: async () =>
+      saveProfile(firebase.getFirestore(), await requireUser(firebase), { units }),
     retry: SAVE_RETRY_COUNT,
     onError: reportError,
   });
 
   useEffect(() => {
-    if (uid && isOnline) uploadProfile(uid);
+    if (uid && isOnline) uploadProfile();
   }, [uid, isOnline, units, uploadProfile]);
 
   useEffect(() => {

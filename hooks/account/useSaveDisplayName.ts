@@ -10,8 +10,8 @@ export function useSaveDisplayName(): UseMutationResult<void, Error, string> {
   const { units } = useSettings();
   return useMutation({
     async mutationFn(displayName) {
-      const { uid } = await requireUser(firebase);
-      await saveProfile(firebase.getFirestore(), uid, { units, displayName });
+      const user = await requireUser(firebase);
+      await saveProfile(firebase.getFirestore(), user, { units, displayName });
     },
   });
 }

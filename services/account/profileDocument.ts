@@ -1,3 +1,4 @@
+import type { User } from 'firebase/auth';
 import { doc, onSnapshot, runTransaction, type Firestore } from 'firebase/firestore';
 
 import {
@@ -19,15 +20,17 @@ export interface ProfileChanges {
 /** Applies changes to users/{uid}, creating it if needed. Rejects offline instead of queueing. */
 export function saveProfile(
   firestore: Firestore,
-  uid: string,
+  { uid, metadata }: Pick<User, 'uid' | 'metadata'>,
   { units, displayName: newName }: ProfileChanges,
 ): Promise<void> {
   const reference = doc(firestore, 'users', uid);
+  // When two creations race, the rules treat the second as an update, so createdAt must be equal.
+  const createdAt = Date.parse(metadata.creationTime ?? '');
   return runTransaction(firestore, async (transaction) => {
     const stored = (await transaction.get(reference)).data() as ProfileDocument | undefined;
     const displayName = newName ?? stored?.displayName ?? createDefaultDisplayName(uid);
     if (!stored) {
-      transaction.set(reference, createProfileDocument(displayName, units, Date.now()));
+      transaction.set(reference, createProfileDocument(displayName, units, createdAt));
     } else if (stored.displayName !== displayName || stored.units !== units) {
       transaction.update(reference, { displayName, searchName: toSearchName(displayName), units });
     }

@@ -57,6 +57,7 @@ export async function purgeAccount(
     deleteDocuments(firestore.collection('passkeyChallenges').where('uid', '==', uid)),
     deleteDocuments(firestore.collection('subscriptions').where('uid', '==', uid)),
   ]);
+  await firestore.collection('reclaimedAccounts').doc(uid).delete();
 }
 
 /** Repeats the purge of every open request, and closes those that no ID token has outlived. */
@@ -69,9 +70,7 @@ export async function resumeAccountDeletions(
   for (const request of requests.docs) {
     try {
       await purgeAccount(dependencies, request.id);
-      if (time < request.get('requestedAt') + FINAL_PURGE_DELAY_MS) continue;
-      await firestore.collection('reclaimedAccounts').doc(request.id).delete();
-      await request.ref.delete();
+      if (time >= request.get('requestedAt') + FINAL_PURGE_DELAY_MS) await request.ref.delete();
     } catch (error) {
       logger.error(`Purge of ${request.ref.path} failed; the next run repeats it.`, error);
     }

@@ -25,6 +25,7 @@ const project = await createCommunityProject('users');
 const owner = project.signIn('ana');
 const newUser = project.signIn('new');
 const strangers = { 'another user': project.signIn('ben'), 'a guest': project.guest };
+const metadata = { creationTime: new Date(0).toUTCString() };
 const ownProfile = doc(owner, 'users/ana');
 
 beforeEach(() => project.reset(['ana']));
@@ -40,11 +41,20 @@ describe('reading a profile', () => {
 
 describe('the owner', () => {
   test('can create the profile', () =>
-    assertSucceeds(saveProfile(newUser, 'new', { units: 'metric' })));
+    assertSucceeds(saveProfile(newUser, { uid: 'new', metadata }, { units: 'metric' })));
+
+  test('can choose a name while the default profile is being created', async () => {
+    const user = { uid: 'new', metadata };
+    await Promise.all([
+      saveProfile(newUser, user, { units: 'metric' }),
+      saveProfile(newUser, user, { units: 'metric', displayName: 'Pike Mike' }),
+    ]);
+    expect((await getDoc(doc(newUser, 'users/new'))).get('displayName')).toBe('Pike Mike');
+  });
 
   test('can rename a Pro profile, which stays Pro', async () => {
     await project.admin.doc('users/ana').update(ENTITLEMENT);
-    await saveProfile(owner, 'ana', { units: 'metric', displayName: 'Ána B' });
+    await saveProfile(owner, { uid: 'ana', metadata }, { units: 'metric', displayName: 'Ána B' });
     expect((await getDoc(ownProfile)).data()).toMatchObject({
       searchName: 'ana b',
       ...ENTITLEMENT,
