@@ -5,7 +5,10 @@ import {
   createForecastFunctions,
   type ForecastDependencies,
 } from './forecast/createForecastFunctions';
-import type { IdentifyDependencies } from './identify/createIdentifyFunctions';
+import {
+  createIdentifyFunctions,
+  type IdentifyDependencies,
+} from './identify/createIdentifyFunctions';
 import { createMediaFunctions, type MediaDependencies } from './media/createMediaFunctions';
 import { createPlaceFunctions, type PlaceDependencies } from './places/createPlaceFunctions';
 import { createSignInFunctions, type SignInDependencies } from './signIn/createSignInFunctions';
@@ -27,6 +30,7 @@ type Dependencies = ForecastDependencies &
 export function createFunctions(dependencies: Dependencies): Record<string, unknown> {
   return {
     ...createMediaFunctions(dependencies),
+    ...createIdentifyFunctions(dependencies),
     ...createWeatherFunctions(dependencies),
     ...createForecastFunctions(dependencies),
     ...createPlaceFunctions(dependencies),

@@ -25,7 +25,8 @@ Riffle is running${hostFlag === '--lan' ? ', open to your local network' : ''}. 
 ${logins.join('\n')}
 `);
 
-const env = { ...EXPO_ENVIRONMENT, BROWSER: 'none' };
+// In headless mode the Expo CLI does not download the React Native DevTools shell.
+const env = { ...EXPO_ENVIRONMENT, EXPO_UNSTABLE_HEADLESS: '1' };
 concurrently(
   [
     {
