@@ -3,7 +3,6 @@ import sharp from 'sharp';
 
 import { SPECIES } from '../../../data/species';
 import { createSampleRecords, SAMPLE_POSITION } from '../../../dev/seed/createSampleRecords';
-import { PRO_LOGIN } from '../../../dev/seed/testLogins';
 import type { Catch } from '../../../domain/catches';
 import { renderFishSvg } from '../../../domain/illustrations/fish/renderFishSvg';
 import { roundPosition } from '../../../domain/position';
@@ -287,16 +286,5 @@ export async function createScenes(): Promise<Scene[]> {
       path: '/species/kraken',
       expectedText: 'We don’t know that fish',
     },
-
-    { ...sample, name: 'profile', path: '/profile', height: 1700, expectedText: 'Your fishing' },
-    {
-      name: 'profile-pro',
-      path: '/profile',
-      login: PRO_LOGIN,
-      height: 2200,
-      expectedText: 'Your fishing',
-    },
-    { name: 'privacy', path: '/privacy', height: 1500, expectedText: 'Your spots stay yours.' },
-    { name: 'credits', path: '/credits', height: 1700, expectedText: 'Open-Meteo' },
   ];
 }
