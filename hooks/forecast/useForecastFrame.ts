@@ -14,8 +14,8 @@ export type FrameStatus = 'loading' | 'offline' | 'error' | 'missing' | 'ready';
 
 export interface FrameState {
   status: FrameStatus;
+  /** Null, like urlTemplate, when there is nothing to draw. */
   frame: Frame | null;
-  /** Null when there is nothing to draw. */
   urlTemplate: string | null;
   retry(): void;
 }
@@ -59,7 +59,7 @@ export function useForecastFrame({ region, ...selection }: FrameQuery): FrameSta
   const isDrawable = frame && (status === 'loading' || status === 'ready');
   return {
     status,
-    frame,
+    frame: isDrawable ? frame : null,
     urlTemplate: isDrawable ? forecast.getTileUrlTemplate(frame) : null,
     retry: () => void (frame ? isPublished : manifest).refetch(),
   };
