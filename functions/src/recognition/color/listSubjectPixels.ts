@@ -1,6 +1,6 @@
 import type { RgbImage } from '../image';
 
-const MIN_MASK_WEIGHT = 0.03;
+const MIN_MASK_WEIGHT = 0.01;
 
 /** A colour in opponent space. `luma` is from 0 to 1, and the other two from −1 to 1. */
 export interface OpponentColor {

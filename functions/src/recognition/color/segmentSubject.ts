@@ -33,8 +33,10 @@ export function segmentSubject(image: RgbImage, region: SubjectRegion): Float32A
       return odds / (1 + odds);
     });
   }
-  // Outline pixels are mixed with the background, so they count less.
-  return blurMask(mask, image.width).map((neighborhood, index) => neighborhood * mask[index]!);
+  // Outline pixels and uncertain ones are partly background, so they count much less.
+  return blurMask(mask, image.width).map(
+    (neighborhood, index) => (neighborhood * mask[index]!) ** 2,
+  );
 }
 
 function quantizeColors({ pixels, width, height }: RgbImage): Uint16Array {
