@@ -4,19 +4,20 @@ import { View } from 'react-native';
 
 import type { Angler } from '../../domain/community/anglers';
 import type { AnglerListState } from '../../hooks/community/useAnglers';
+import { AnglerRow } from './AnglerRow';
 import { listStyles } from './listStyles';
 import { LoadFailure } from './LoadFailure';
 import { AnglerListSkeleton } from './Skeletons';
 
 interface AnglerListProps<Item extends Angler> {
   state: AnglerListState<Item>;
-  renderAngler(angler: Item): ReactElement;
+  renderAngler?(angler: Item): ReactElement;
   emptyState: ReactElement;
 }
 
 export function AnglerList<Item extends Angler>({
   state,
-  renderAngler,
+  renderAngler = (angler) => <AnglerRow angler={angler} />,
   emptyState,
 }: AnglerListProps<Item>): ReactElement {
   function renderPlaceholder(): ReactElement {

@@ -57,7 +57,6 @@ function SearchResults({ text }: { text: string }): ReactElement {
   return (
     <AnglerList
       state={state}
-      renderAngler={(angler) => <AnglerRow angler={angler} />}
       emptyState={
         <EmptyState
           icon="account-search"
@@ -94,7 +93,6 @@ function FollowedAnglers(): ReactElement {
   return (
     <AnglerList
       state={state}
-      renderAngler={(angler) => <AnglerRow angler={angler} />}
       emptyState={
         <EmptyState
           icon="account-multiple-plus"
