@@ -28,11 +28,13 @@ export function IdentityCard({ account }: { account: Account }): ReactElement {
     <Card gradient="water">
       <Row align="flex-start" justify="space-between">
         <AnglerAvatar isLarge angler={{ id: account.uid, displayName }} />
-        <IconButton
-          icon="pencil-outline"
-          label={t('name.edit')}
-          onPress={() => setIsEditing(true)}
-        />
+        {profile && (
+          <IconButton
+            icon="pencil-outline"
+            label={t('name.edit')}
+            onPress={() => setIsEditing(true)}
+          />
+        )}
       </Row>
       <Column>
         <Text role="heading" variant="title">

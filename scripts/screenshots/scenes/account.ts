@@ -50,7 +50,7 @@ async function signUp(page: Page, email: string, password: string): Promise<void
 }
 
 const SIGN_IN_SCENES: Scene[] = [
-  { name: 'age-question', expectedText: 'Keep every catch' },
+  { name: 'age-question', expectedText: 'Never lose a catch' },
   { name: 'under-age', act: runSteps('Under 13'), expectedText: 'No account needed' },
   { name: 'methods', act: runSteps(OF_AGE), expectedText: 'Use a passkey' },
   {
@@ -87,7 +87,7 @@ const SIGN_IN_SCENES: Scene[] = [
   {
     name: 'choose-name',
     act: (page) => signUp(page, `${randomUUID()}@example.com`, randomUUID()),
-    expectedText: 'What should anglers call you?',
+    expectedText: 'Pick your angler name',
   },
   {
     name: 'reset-password',
