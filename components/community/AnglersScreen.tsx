@@ -15,7 +15,6 @@ import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StackHeader } from '../ui/StackHeader';
 import { AnglerList } from './AnglerList';
-import { AnglerRow } from './AnglerRow';
 import { SuggestedAnglerRow } from './SuggestedAnglerRow';
 
 type AnglersTab = 'suggested' | 'following';
