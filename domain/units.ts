@@ -89,6 +89,6 @@ export function toPoundsAndOunces(weightKg: number): { pounds: number; ounces: n
 
 function formatPoundsAndOunces(weightKg: number): string {
   const { pounds, ounces } = toPoundsAndOunces(weightKg);
-  if (pounds === 0) return `${ounces} oz`;
+  if (pounds === 0) return ounces === 0 ? '< 1 oz' : `${ounces} oz`;
   return ounces === 0 ? `${pounds} lb` : `${pounds} lb ${ounces} oz`;
 }

@@ -7,11 +7,10 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ThemeProvider } from 'react-native-paper';
 
 import { colors } from '../../constants/theme';
 import { createI18n } from '../../locales/i18n';
-import { paperTheme } from './paperTheme';
+import { PaperThemeProvider } from './PaperThemeProvider';
 import { ToastProvider } from './ToastProvider';
 
 const FONT_FILES = {
@@ -28,9 +27,9 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
   return (
     <GestureHandlerRootView style={styles.root}>
       <I18nextProvider i18n={i18n}>
-        <ThemeProvider theme={paperTheme}>
+        <PaperThemeProvider>
           {(areFontsLoaded || fontError) && <ToastProvider>{children}</ToastProvider>}
-        </ThemeProvider>
+        </PaperThemeProvider>
       </I18nextProvider>
     </GestureHandlerRootView>
   );

@@ -12,6 +12,8 @@ test('iOS asks only for the camera, the photo library and location in use, each 
 
   expect(Object.fromEntries(usageDescriptions)).toEqual({
     NSCameraUsageDescription: reason,
+    // Added by expo-dev-client, whose Xcode build phase removes it from every release build.
+    NSLocalNetworkUsageDescription: expect.stringContaining('Expo Dev Launcher'),
     NSLocationWhenInUseUsageDescription: reason,
     NSPhotoLibraryAddUsageDescription: reason,
     NSPhotoLibraryUsageDescription: reason,

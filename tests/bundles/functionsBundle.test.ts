@@ -34,3 +34,14 @@ test('the functions deploy with the package versions that the tests use', () => 
     functionsPackage.dependencies,
   );
 });
+
+test.each(['onnxruntime-node', 'sharp', '@openmeteo/file-reader'])(
+  '%s is loaded only by the call that needs it',
+  (packageName) => {
+    const imports = outputs['functions/lib/index.js'].imports.filter(
+      ({ path }) => path === packageName,
+    );
+
+    expect(new Set(imports.map(({ kind }) => kind))).toEqual(new Set(['dynamic-import']));
+  },
+);

@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import {
   createSampleRequest,
@@ -7,7 +9,6 @@ import {
 import { renderLureSvg } from '../../../domain/illustrations/lures/renderLureSvg';
 import type { LureIdentification } from '../../../domain/recognition';
 import type { Scene } from '../scene';
-import sharp from 'sharp';
 
 export async function createScenes(): Promise<Scene[]> {
   const records = createSampleRecords();
