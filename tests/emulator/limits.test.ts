@@ -1,8 +1,8 @@
 import { deleteExpiredDocuments } from '../../functions/src/expiry/createExpiryFunctions';
 import { enforceRateLimit } from '../../functions/src/rateLimits/enforceRateLimit';
-import { createCommunityProject } from './community/createCommunityProject';
+import { createFirestoreProject } from './createFirestoreProject';
 
-const project = await createCommunityProject('limits');
+const project = await createFirestoreProject('limits');
 
 beforeEach(() => project.reset([]));
 afterAll(() => project.close());

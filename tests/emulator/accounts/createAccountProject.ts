@@ -5,7 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 
 import { PROJECT_ID } from '../../../dev/addresses';
 import { createProfileDocument } from '../../../domain/profile';
-import { createCommunityProject } from '../community/createCommunityProject';
+import { createFirestoreProject } from '../createFirestoreProject';
 
 export function createEmail() {
   return `${randomUUID()}@example.com`;
@@ -26,7 +26,7 @@ export function expectRefusal(call, reason) {
 
 /** Opens a Firestore project of its own, with the shared project's Auth, which clients can reach. */
 export async function createAccountProject(name) {
-  const project = await createCommunityProject(name);
+  const project = await createFirestoreProject(name);
   const auth = getAuth(initializeApp({ projectId: PROJECT_ID }, name));
   const firestore = project.admin;
   afterAll(() => project.close());

@@ -11,7 +11,7 @@ import { verifyReceipt } from '../../../functions/src/subscriptions/verifyReceip
 import { addComment } from '../../../services/community/comments';
 import { saveLike } from '../../../services/community/likes';
 import { saveRelationChange } from '../../../services/community/relations';
-import { createSharedCatch } from '../community/createCommunityProject';
+import { createSharedCatch } from '../createFirestoreProject';
 import { createAccountProject, expectRefusal } from './createAccountProject';
 
 const OTHER_POST_ID = 'ben_catch-1';

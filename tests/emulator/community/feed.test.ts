@@ -5,12 +5,12 @@ import { fetchFeedPage, fetchPost } from '../../../services/community/posts';
 import { publishPost, removePost } from '../../../services/community/publishPost';
 import { saveRelationChange } from '../../../services/community/relations';
 import { fetchSuggestedAnglers } from '../../../services/community/suggestions';
-import { createCommunityProject, createSharedCatch, MINNETONKA } from './createCommunityProject';
+import { createFirestoreProject, createSharedCatch, MINNETONKA } from '../createFirestoreProject';
 
 const POST_ID = 'ana_catch-1';
 const DULUTH = { lat: 46.8, lon: -92.1 };
 
-const project = await createCommunityProject('feed');
+const project = await createFirestoreProject('feed');
 const { admin } = project;
 const ana = project.signIn('ana');
 const ben = project.signIn('ben', { email_verified: false });

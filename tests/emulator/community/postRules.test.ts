@@ -12,11 +12,11 @@ import {
 
 import { createPostDocument } from '../../../dev/seed/createPostDocument';
 import { toPostLocation } from '../../../domain/community/posts';
-import { createCommunityProject, createSharedCatch } from './createCommunityProject';
+import { createFirestoreProject, createSharedCatch } from '../createFirestoreProject';
 
 const POST_PATH = 'posts/ana_catch-1';
 
-const project = await createCommunityProject('post-rules');
+const project = await createFirestoreProject('post-rules');
 const { admin, guest } = project;
 const ana = project.signIn('ana', { email_verified: false });
 const ben = project.signIn('ben');

@@ -4,12 +4,12 @@ import { deleteDoc, doc, getDoc, serverTimestamp, setDoc, updateDoc } from 'fire
 import { addComment, deleteComment, fetchCommentPage } from '../../../services/community/comments';
 import { saveLike } from '../../../services/community/likes';
 import { saveRelationChange } from '../../../services/community/relations';
-import { createCommunityProject, createSharedCatch } from './createCommunityProject';
+import { createFirestoreProject, createSharedCatch } from '../createFirestoreProject';
 
 const POST_ID = 'ana_catch-1';
 const POST_PATH = `posts/${POST_ID}`;
 
-const project = await createCommunityProject('social-rules');
+const project = await createFirestoreProject('social-rules');
 const { admin } = project;
 const [ana, ben, cy] = ['ana', 'ben', 'cy'].map((uid) => project.signIn(uid));
 

@@ -12,7 +12,7 @@ import {
 import { fetchPost } from '../../../services/community/posts';
 import { publishPost } from '../../../services/community/publishPost';
 import { fetchRelations, saveRelationChange } from '../../../services/community/relations';
-import { createCommunityProject, createSharedCatch, MINNETONKA } from './createCommunityProject';
+import { createFirestoreProject, createSharedCatch, MINNETONKA } from '../createFirestoreProject';
 
 // Each test delivers the events itself, so that it can repeat or delay them as production does.
 
@@ -20,7 +20,7 @@ const POST_ID = 'ana_catch-1';
 const POST_PATH = `posts/${POST_ID}`;
 const UIDS = ['ana', 'ben', 'cy', 'dee'];
 
-const project = await createCommunityProject('triggers');
+const project = await createFirestoreProject('triggers');
 const { admin } = project;
 const clients = Object.fromEntries(UIDS.map((uid) => [uid, project.signIn(uid)]));
 const { ana, ben } = clients;

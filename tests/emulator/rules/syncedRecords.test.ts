@@ -3,7 +3,7 @@ import { deleteDoc, doc, getDoc, serverTimestamp, setDoc } from 'firebase/firest
 
 import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { toCatchDocument, toTackleDocument } from '../../../domain/sync/syncDocuments';
-import { createCommunityProject } from '../community/createCommunityProject';
+import { createFirestoreProject } from '../createFirestoreProject';
 
 const samples = createSampleRecords(1, 'ana');
 const FIELDS = {
@@ -11,7 +11,7 @@ const FIELDS = {
   tackleItems: toTackleDocument(samples.tackleItems[0]).fields,
 };
 
-const project = await createCommunityProject('synced-records');
+const project = await createFirestoreProject('synced-records');
 const owner = project.signIn('ana');
 const otherClients = [
   ['another user', project.signIn('ben')],

@@ -11,7 +11,7 @@ import {
 
 import { createProfileDocument } from '../../../domain/profile';
 import { saveProfile } from '../../../services/account/profileDocument';
-import { createCommunityProject } from '../community/createCommunityProject';
+import { createFirestoreProject } from '../createFirestoreProject';
 
 const PROFILE = createProfileDocument('Ana', 'metric', 0);
 const ENTITLEMENT = { isPro: true, proExpiresAt: 9_000_000_000_000 };
@@ -21,7 +21,7 @@ const PRIVILEGED_FIELDS = [
   { role: 'admin' },
 ];
 
-const project = await createCommunityProject('users');
+const project = await createFirestoreProject('users');
 const owner = project.signIn('ana');
 const newUser = project.signIn('new');
 const strangers = { 'another user': project.signIn('ben'), 'a guest': project.guest };

@@ -1,7 +1,7 @@
 import { createRandom } from '../../../dev/seed/createRandom';
 import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { createSyncFields, GUEST_ID } from '../../../domain/records';
-import { createCommunityProject } from '../community/createCommunityProject';
+import { createFirestoreProject } from '../createFirestoreProject';
 import { createSyncDevice } from './createSyncDevice';
 
 const SEED = 20_270_108;
@@ -15,7 +15,7 @@ const SAMPLES = createSampleRecords(1);
 
 class InjectedFault extends Error {}
 
-const project = await createCommunityProject('sync-faults');
+const project = await createFirestoreProject('sync-faults');
 const random = createRandom(SEED);
 /** The last write to each id: {kind, ownerId, device, text}, where text is null after a deletion. */
 const lastWritesById = new Map();

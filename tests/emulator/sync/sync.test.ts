@@ -2,10 +2,10 @@ import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { MINUTE_MS } from '../../../domain/time';
 import { MediaRefusedError } from '../../../services/media/mediaStore';
 import { buildCatchRecord, CATCH_TIME } from '../../support/buildCatchRecord';
-import { createCommunityProject } from '../community/createCommunityProject';
+import { createFirestoreProject } from '../createFirestoreProject';
 import { createSyncDevice } from './createSyncDevice';
 
-const project = await createCommunityProject('sync');
+const project = await createFirestoreProject('sync');
 const LOCAL_FIELDS = { spotId: 'spot-0', lat: 44.9731, lon: -93.2654 };
 const SHARED_FIELDS = { shared: true, sharedArea: { lat: 45, lon: -93.3 } };
 let phone;

@@ -5,10 +5,10 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
 import { setLogLevel, type Firestore } from 'firebase/firestore';
 
-import { createPostDocument } from '../../../dev/seed/createPostDocument';
-import { createCatch, type Catch } from '../../../domain/catches';
-import { getPostId } from '../../../domain/community/posts';
-import { createProfileDocument } from '../../../domain/profile';
+import { createPostDocument } from '../../dev/seed/createPostDocument';
+import { createCatch, type Catch } from '../../domain/catches';
+import { getPostId } from '../../domain/community/posts';
+import { createProfileDocument } from '../../domain/profile';
 
 export const MINNETONKA = { lat: 44.9, lon: -93.6 };
 
@@ -43,9 +43,9 @@ export function createSharedCatch(fields: Partial<Catch> = {}): Catch {
 }
 
 /** Opens a Firestore project of its own on the emulator. It has the rules but no triggers. */
-export async function createCommunityProject(name: string) {
+export async function createFirestoreProject(name: string) {
   setLogLevel('silent');
-  const projectId = `demo-community-${name}`;
+  const projectId = `demo-${name}`;
   const rules = readFileSync('firestore.rules', 'utf8');
   const environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
   const adminApp = initializeApp({ projectId }, projectId);
