@@ -1,5 +1,6 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ErrorBoundaryProps } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
 
@@ -8,6 +9,10 @@ import { BackgroundTasks } from '../components/root/BackgroundTasks';
 import { CrashScreen } from '../components/root/CrashScreen';
 import { RootNavigator } from '../components/root/RootNavigator';
 import { SessionProvider } from '../components/root/SessionProvider';
+
+// Nothing renders until the fonts and the session load. RootNavigator then hides the splash screen,
+// and Expo Router hides it before it shows ErrorBoundary.
+void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement {
   return (

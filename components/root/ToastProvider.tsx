@@ -1,5 +1,5 @@
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,6 +17,8 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
   const [toast, setToast] = useState<(Toast & { id: number }) | null>(null);
   const showToast = useCallback((nextToast: Toast) => {
     setToast((previous) => ({ ...nextToast, id: (previous?.id ?? 0) + 1 }));
+    // Snackbar relies on a live region, which iOS does not have.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(nextToast.message);
   }, []);
 
   return (

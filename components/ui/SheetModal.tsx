@@ -5,7 +5,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View, type ViewProps } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View, type ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radii, spacing } from '../../constants/theme';
@@ -41,6 +41,8 @@ export function SheetModal({ isOpen, onClose, isTall, children }: SheetModalProp
     if (!isOpen) return;
     const modal = modalRef.current;
     isOpenRef.current = true;
+    // A sheet avoids only the keyboard of its own inputs; any other would cover it.
+    Keyboard.dismiss();
     modal?.present();
     const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
       modal?.dismiss();

@@ -20,6 +20,8 @@ function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps)
       ref={viewRef}
       style={StyleSheet.absoluteFill}
       facing="back"
+      // With rotation lock on, iOS would otherwise store a landscape photo rotated by 90 degrees.
+      responsiveOrientationWhenOrientationLocked
       enableTorch={isTorchOn}
       onCameraReady={onReady}
       onMountError={onError}
