@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/ui/EmptyState';
 import { Screen } from '../components/ui/Screen';
 
-export default function NotFoundScreen(): ReactElement {
+export default function NotFoundRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen>

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 
 import { FeedScreen } from '../components/community/FeedScreen';
 import { SignInGate } from '../components/community/SignInGate';
+import { isValidPosition } from '../domain/position';
 
 /** The optional lat and lon parameters open the Nearby feed of that area. */
 export default function FeedRoute(): ReactElement {
-  const parameters = useLocalSearchParams<{ lat?: string; lon?: string }>();
-  const area = { lat: Number(parameters.lat), lon: Number(parameters.lon) };
-  const isValidArea = Math.abs(area.lat) <= 90 && Math.abs(area.lon) <= 180;
+  const params = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  const area = { lat: Number(params.lat), lon: Number(params.lon) };
   return (
     <SignInGate>
-      <FeedScreen initialArea={isValidArea ? area : null} />
+      <FeedScreen initialArea={isValidPosition(area) ? area : null} />
     </SignInGate>
   );
 }

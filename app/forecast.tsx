@@ -5,8 +5,8 @@ import { ForecastCredit } from '../components/forecast/ForecastCredit';
 import { ForecastLegend } from '../components/forecast/ForecastLegend';
 import { ForecastStatus } from '../components/forecast/ForecastStatus';
 import { ForecastTimeline } from '../components/forecast/ForecastTimeline';
+import { MapControls } from '../components/map/MapControls';
 import { PlaceSearchSheet } from '../components/places/PlaceSearchSheet';
-import { MapControls } from '../components/spots/MapControls';
 import { useSpotMarkers } from '../components/spots/useSpotMarkers';
 import { IconButton } from '../components/ui/IconButton';
 import { Column } from '../components/ui/Layout';
@@ -29,7 +29,7 @@ const LAKE_SPAN_KM = 40;
 /** The phones cannot scale a tile up by more than 8 zoom levels. */
 const MAX_ZOOM = 15;
 
-export default function ForecastScreen(): ReactElement {
+export default function ForecastRoute(): ReactElement {
   const { t } = useTranslation('maps');
   const { MapView } = useServices();
   const currentPlace = useCurrentPlace();

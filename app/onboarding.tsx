@@ -7,7 +7,7 @@ import { ONBOARDING_STEPS } from '../components/onboarding/OnboardingPage';
 import { useStores } from '../hooks/useStores';
 import { reportError } from '../services/reportError';
 
-export default function OnboardingScreen(): ReactElement {
+export default function OnboardingRoute(): ReactElement {
   const { settings } = useStores();
   const [stepIndex, setStepIndex] = useState(0);
   const step = ONBOARDING_STEPS[stepIndex];

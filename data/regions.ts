@@ -1,4 +1,4 @@
-import type { BoundingBox } from '../domain/regions';
+import type { Bounds } from '../domain/mapRegion';
 
 /**
  * Coarse fishing regions, each the union of its boxes. Regions overlap. A coastal region reaches
@@ -145,4 +145,4 @@ export const REGIONS = {
     { south: -37, north: -31.5, west: 114, east: 139 },
     { south: -47.5, north: -34, west: 166, east: 179 },
   ],
-} satisfies Record<string, BoundingBox[]>;
+} satisfies Record<string, Bounds[]>;

@@ -5,6 +5,11 @@ export interface Position {
 
 const EARTH_RADIUS_KM = 6371;
 
+/** Returns false for a coordinate that is out of range or NaN. */
+export function isValidPosition({ lat, lon }: Position): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
 /** Rounds to 0.1° (about 10 km), the finest position that any request may carry. */
 export function roundPosition({ lat, lon }: Position): Position {
   return { lat: roundCoordinate(lat), lon: roundCoordinate(lon) };

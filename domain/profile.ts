@@ -1,3 +1,4 @@
+import { removeAccents } from './removeAccents';
 import type { UnitSystem } from './units';
 
 export const DISPLAY_NAME_MIN_LENGTH = 2;
@@ -27,9 +28,7 @@ export interface Profile extends Entitlement {
 
 /** Returns displayName in lower case without accents or repeated spaces, for prefix queries. */
 export function toSearchName(displayName: string): string {
-  return displayName
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
+  return removeAccents(displayName)
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .trim()

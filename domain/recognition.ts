@@ -1,3 +1,5 @@
+import { sumBy } from './arithmetic';
+
 export const IDENTIFICATION_MODES = ['fish', 'lure'] as const;
 export type IdentificationMode = (typeof IDENTIFICATION_MODES)[number];
 
@@ -81,5 +83,5 @@ export function rerankByRegion(
 }
 
 function sumConfidence(candidates: readonly Candidate[]): number {
-  return candidates.reduce((sum, { confidence }) => sum + confidence, 0);
+  return sumBy(candidates, ({ confidence }) => confidence);
 }

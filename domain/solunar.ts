@@ -6,7 +6,7 @@ import {
   SearchHourAngle,
   SearchRiseSet,
 } from 'astronomy-engine';
-import type { Position } from './position';
+import { isValidPosition, type Position } from './position';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
 
 export interface SolunarWindow {
@@ -85,7 +85,7 @@ function createHorizonSearch(observer: Observer, direction: number, endTime: num
  */
 export function calculateSolunarWindows(query: SolunarQuery): SolunarWindow[] {
   const { lat, lon, startTime, endTime } = query;
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+  if (!isValidPosition({ lat, lon })) {
     throw new RangeError(`lat must be within ±90 and lon within ±180; received ${lat}, ${lon}`);
   }
   if (!Number.isFinite(endTime - startTime) || endTime < startTime) {

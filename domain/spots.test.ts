@@ -1,7 +1,7 @@
-import { DEFAULT_SPOT_DETAILS, editSpot, filterSpots, SPOT_DETAILS_SCHEMA } from './spots';
+import { DEFAULT_SPOT_DETAILS, editSpot, filterSpots, spotDetailsSchema } from './spots';
 
 function validateName(name) {
-  return SPOT_DETAILS_SCHEMA.validateSync({ ...DEFAULT_SPOT_DETAILS, name }).name;
+  return spotDetailsSchema.validateSync({ ...DEFAULT_SPOT_DETAILS, name }).name;
 }
 
 test('a name of 40 characters is accepted without its surrounding spaces', () => {

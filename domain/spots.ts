@@ -31,7 +31,7 @@ export const DEFAULT_SPOT_DETAILS: SpotDetails = {
 export type SpotErrorCode = 'nameMissing' | 'nameTooLong' | 'notesTooLong';
 
 /** The messages for name and notes are SpotErrorCodes. */
-export const SPOT_DETAILS_SCHEMA: ObjectSchema<SpotDetails> = object({
+export const spotDetailsSchema: ObjectSchema<SpotDetails> = object({
   name: string().trim().required('nameMissing').max(SPOT_LIMITS.maxNameLength, 'nameTooLong'),
   clarity: string().required().oneOf(CLARITIES),
   cover: string().required().oneOf(COVERS),

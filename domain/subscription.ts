@@ -1,3 +1,4 @@
+import { clampValue } from './arithmetic';
 import type { Entitlement } from './profile';
 import { DAY_MS, HOUR_MS } from './time';
 
@@ -60,5 +61,5 @@ export function calculateRecheckTime(status: SubscriptionStatus, time: number): 
   if (state === 'pending') return time + HOUR_MS;
   if (expiresAt === null || time > expiresAt + BILLING_RETRY_MS) return null;
   if (time > expiresAt + HOUR_MS) return time + DAY_MS;
-  return Math.min(Math.max(expiresAt - HOUR_MS, time), time + DAY_MS);
+  return clampValue(expiresAt - HOUR_MS, time, time + DAY_MS);
 }

@@ -21,6 +21,7 @@ interface Unit {
 }
 
 export const OUNCES_PER_POUND = 16;
+export const KPH_PER_METER_PER_SECOND = 3.6;
 
 const UNITS: Record<UnitSystem, Record<Quantity, Unit>> = {
   metric: {

@@ -22,7 +22,7 @@ import { openFileDocument } from './openFileDocument';
 
 const USAGE =
   'Usage: npm run --silent import:preview -- FILE [--units metric|imperial] [--date-order dayFirst|monthFirst]';
-const CHOICES_SCHEMA = object({
+const choicesSchema = object({
   units: string().oneOf(UNIT_SYSTEMS).label('--units'),
   dateOrder: string().oneOf(DATE_ORDERS).label('--date-order'),
 });
@@ -39,7 +39,7 @@ function parseArguments(): { path: string; choices: ImportChoices } {
   return {
     // npm runs a script in the project's root, and sets INIT_CWD to the caller's directory.
     path: resolve(process.env.INIT_CWD ?? '.', path),
-    choices: CHOICES_SCHEMA.validateSync({ units: values.units, dateOrder: values['date-order'] }),
+    choices: choicesSchema.validateSync({ units: values.units, dateOrder: values['date-order'] }),
   };
 }
 

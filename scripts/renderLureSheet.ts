@@ -6,6 +6,7 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
 
+import { colors } from '../constants/theme';
 import { COLOR_PATTERNS } from '../data/colorPatterns';
 import { LURE_TYPES } from '../data/lureTypes';
 import { LURE_CANVAS_HEIGHT, LURE_CANVAS_WIDTH } from '../domain/illustrations/lures/canvas';
@@ -42,7 +43,7 @@ function drawCell({ label, svg }: Cell, index: number): string {
       {
         x: x + CELL_WIDTH / 2,
         y: y + LURE_CANVAS_HEIGHT + 14,
-        fill: '#7A9BB5',
+        fill: colors.textMuted,
         'font-family': 'sans-serif',
         'font-size': 15,
         'text-anchor': 'middle',
@@ -59,7 +60,7 @@ async function writeSheet(cells: Cell[], outputPath: string): Promise<void> {
     rowCount * CELL_HEIGHT,
     ...cells.map(drawCell),
   );
-  await sharp(Buffer.from(sheet)).flatten({ background: '#122036' }).toFile(outputPath);
+  await sharp(Buffer.from(sheet)).flatten({ background: colors.surfaceRaised }).toFile(outputPath);
   console.log(outputPath);
 }
 

@@ -1,6 +1,7 @@
 import type { Place } from '../domain/places';
 import { roundPosition, type Position } from '../domain/position';
 import { SECOND_MS } from '../domain/time';
+import { postJson } from './fetchJson';
 
 /** Long enough for a cold start, in which the function reads its data. */
 const TIMEOUT_MS = 20 * SECOND_MS;
@@ -14,17 +15,9 @@ export interface PlaceService {
 }
 
 export function createPlaceService(functionsUrl: string): PlaceService {
-  // The hosting platform logs URLs but not bodies, so the query and position are posted.
   async function requestPlaces(query: string | null, origin: Position | null): Promise<Place[]> {
-    const response = await fetch(`${functionsUrl}/places`, {
-      method: 'POST',
-      credentials: 'omit',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ query, origin: origin && roundPosition(origin) }),
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    });
-    if (!response.ok) throw new Error(`Place search returned status ${response.status}`);
-    const places: unknown = await response.json();
+    const body = { query, origin: origin && roundPosition(origin) };
+    const places = await postJson(`${functionsUrl}/places`, TIMEOUT_MS, body);
     if (!Array.isArray(places)) throw new Error('Place search returned no array');
     return places;
   }

@@ -8,16 +8,13 @@ import { IconButton } from '../../components/ui/IconButton';
 import { Screen } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
 import { TabHeader } from '../../components/ui/TabHeader';
+import { openNewCatch } from '../../hooks/log/navigation';
 
 export default function IdentifyRoute(): ReactElement {
   const { t } = useTranslation('identify');
   const mode = useLocalSearchParams().mode === 'lure' ? 'lure' : 'fish';
   const manualButton = (
-    <IconButton
-      icon="pencil-plus-outline"
-      label={t('logManually')}
-      onPress={() => router.push('/catch/new')}
-    />
+    <IconButton icon="pencil-plus-outline" label={t('logManually')} onPress={openNewCatch} />
   );
 
   return (

@@ -14,7 +14,7 @@ import { usePlaceSelection } from '../../hooks/today/usePlaceSelection';
 import { useWeatherRefreshOnFocus } from '../../hooks/today/useWeather';
 import { useHasPainted } from '../../hooks/useHasPainted';
 
-export default function TodayScreen(): ReactElement {
+export default function TodayRoute(): ReactElement {
   const forecast = useBiteForecast(MINUTE_MS);
   const { isSpotLoading } = usePlaceSelection();
   const { selectSearchedPlace } = usePlaceActions();

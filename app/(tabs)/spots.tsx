@@ -23,7 +23,7 @@ import { useSpotsScreen } from '../../hooks/spots/useSpotsScreen';
 import { useSpots } from '../../hooks/useRecords';
 import { useStores } from '../../hooks/useStores';
 
-export default function SpotsScreen(): ReactElement {
+export default function SpotsRoute(): ReactElement {
   const { t } = useTranslation('maps');
   const stores = useStores();
   const { status, records } = useSpots();

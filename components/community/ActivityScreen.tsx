@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,6 +6,7 @@ import { spacing } from '../../constants/theme';
 import type { ActivityNotification } from '../../domain/community/notifications';
 import { openNotification } from '../../hooks/community/navigation';
 import { useActivity } from '../../hooks/community/useActivity';
+import { openNewCatch } from '../../hooks/log/navigation';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -25,7 +25,7 @@ export function ActivityScreen(): ReactElement {
       icon="bell-outline"
       title={t('activity.emptyTitle')}
       message={t('activity.emptyMessage')}
-      action={{ label: t('nearby.logCatch'), onPress: () => router.push('/catch/new') }}
+      action={{ label: t('nearby.logCatch'), onPress: openNewCatch }}
     />
   );
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, tones } from '../../constants/theme';
+import { sumBy } from '../../domain/arithmetic';
 import { getInitials, type Angler } from '../../domain/community/anglers';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -14,7 +15,7 @@ interface AnglerAvatarProps {
 }
 
 export function AnglerAvatar({ angler, isLarge }: AnglerAvatarProps): ReactElement {
-  const checksum = [...angler.id].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const checksum = sumBy([...angler.id], (character) => character.charCodeAt(0));
   const { foreground, background } =
     tones[AVATAR_TONES[checksum % AVATAR_TONES.length] ?? 'primary'];
   const size = isLarge ? 76 : 42;

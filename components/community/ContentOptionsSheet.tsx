@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import { useCommunityClient } from '../../hooks/community/useCommunityClient';
 import { useCommunityFormatters } from '../../hooks/community/useCommunityFormatters';
 import type { ContentOptions } from '../../hooks/community/useContentOptions';
 import { useChangeRelation } from '../../hooks/community/useRelations';
+import { openCatch } from '../../hooks/log/navigation';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
@@ -63,9 +63,7 @@ export function ContentOptionsSheet({
               icon="notebook-outline"
               title={t('post.openOwnCatch')}
               subtitle={t('post.openOwnCatchHint')}
-              onPress={closeAndRun(() =>
-                router.push({ pathname: '/catch/[id]', params: { id: content.catchId } }),
-              )}
+              onPress={closeAndRun(() => openCatch(content.catchId))}
             />
           ) : (
             <ListRow

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { roundPosition, type Position } from '../../domain/position';
 import { useAreaName } from '../../hooks/community/useAreaName';
 import { useFeed } from '../../hooks/community/useFeed';
+import { openNewCatch } from '../../hooks/log/navigation';
 import { useCurrentPlace } from '../../hooks/today/useCurrentPlace';
 import { PlaceSearchSheet } from '../places/PlaceSearchSheet';
 import { Chip } from '../ui/Chip';
@@ -88,7 +88,7 @@ function AreaFeed({ center, name, onChangeArea }: AreaFeedProps): ReactElement {
           illustration={<CommunityIllustration />}
           title={t('nearby.emptyTitle')}
           message={t('nearby.emptyMessage')}
-          action={{ label: t('nearby.logCatch'), onPress: () => router.push('/catch/new') }}
+          action={{ label: t('nearby.logCatch'), onPress: openNewCatch }}
           secondaryAction={{ label: t('nearby.chooseArea'), onPress: onChangeArea }}
         />
       }

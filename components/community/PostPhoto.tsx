@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { gradients } from '../../constants/theme';
+import { clampValue } from '../../domain/arithmetic';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 
 const DEFAULT_ASPECT_RATIO = 4 / 3;
@@ -29,7 +30,7 @@ export function PostPhoto({ source, speciesId }: PostPhotoProps): ReactElement {
 
   function showPhoto({ source: { width, height } }: ImageLoadEventData): void {
     setLoadedUri(source?.uri);
-    setAspectRatio(Math.min(Math.max(width / height, MIN_ASPECT_RATIO), MAX_ASPECT_RATIO));
+    setAspectRatio(clampValue(width / height, MIN_ASPECT_RATIO, MAX_ASPECT_RATIO));
   }
 
   return (

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
 import type { FrameState } from '../../hooks/forecast/useForecastFrame';
-import { MapNotice } from '../spots/MapNotice';
+import { MapNotice } from '../map/MapNotice';
 import { Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
 

@@ -16,7 +16,7 @@ export function ColoredLure({ lureTypeId, color = '', width }: ColoredLureProps)
   return (
     <LureIllustration
       lureTypeId={lureTypeId}
-      colorPatternId={matchColorPattern(color) ?? undefined}
+      colorPatternId={matchColorPattern(color)}
       width={width}
     />
   );

@@ -7,6 +7,7 @@ import { findSpecies } from '../../data/species';
 import type { LureProduct } from '../../domain/catalogue/products';
 import type { LureType } from '../../domain/lures';
 import { toProductFields, toTypeFields } from '../../domain/tackleBox';
+import { openSpecies } from '../../hooks/log/navigation';
 import { useAddTackleItem } from '../../hooks/tackle/useAddTackleItem';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
@@ -75,7 +76,7 @@ export function LureDetailScreen({
         <Section title={t('detail.species')}>
           <Row isWrapping>
             {targetSpecies.map(({ id, commonName }) => (
-              <Chip key={id} label={commonName} onPress={() => router.push(`/species/${id}`)} />
+              <Chip key={id} label={commonName} onPress={() => openSpecies(id)} />
             ))}
           </Row>
         </Section>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openAngler } from '../../hooks/community/navigation';
 import { useAccount } from '../../hooks/useAccount';
 import { Card } from '../ui/Card';
 import { Divider } from '../ui/Layout';
@@ -20,7 +21,7 @@ export function CommunitySection(): ReactElement | null {
         <ListRow
           icon="card-account-details-outline"
           title={t('community.publicProfile')}
-          onPress={() => router.push(`/angler/${account.uid}`)}
+          onPress={() => openAngler(account.uid)}
         />
         <Divider />
         <ListRow

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCurrentDayCount, getLongestDayCount } from '../../domain/achievements/streaks';
+import { sumBy } from '../../domain/arithmetic';
 import type { Catch } from '../../domain/catches';
 import { selectSpeciesRecords, selectStreaks } from '../../hooks/log/selectors';
 import { useTodayNumber } from '../../hooks/log/useTodayNumber';
@@ -16,7 +17,7 @@ export function ProfileStats({ catches }: { catches: readonly Catch[] }): ReactE
     () => catches.filter(({ isReleased }) => isReleased).length,
     [catches],
   );
-  const catchDayCount = streaks.reduce((total, { dayCount }) => total + dayCount, 0);
+  const catchDayCount = sumBy(streaks, ({ dayCount }) => dayCount);
   const formatCount = (count: number): string => t('log:number', { count });
 
   return (

@@ -13,7 +13,7 @@ export function UnitsSection(): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const { settings } = useStores();
   const { units } = useSettings();
-  const awaitWrite = useWriteFeedback();
+  const confirmWrite = useWriteFeedback();
 
   return (
     <Section title={t('units.title')}>
@@ -21,7 +21,7 @@ export function UnitsSection(): ReactElement {
         label={t('units.title')}
         segments={UNIT_SYSTEMS.map((value) => ({ value, label: t(`units.${value}.name`) }))}
         value={units}
-        onChange={(selectedUnits) => awaitWrite(settings.update({ units: selectedUnits }))}
+        onChange={(selectedUnits) => confirmWrite(settings.update({ units: selectedUnits }))}
       />
       <Text variant="caption" color="textMuted">
         {t(`units.${units}.description`)}

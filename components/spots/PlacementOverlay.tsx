@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../constants/theme';
+import { MapControls } from '../map/MapControls';
+import { MapNotice } from '../map/MapNotice';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
-import { MapControls } from './MapControls';
-import { MapNotice } from './MapNotice';
 
 interface PlacementOverlayProps {
   title: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import {
-  SPOT_DETAILS_SCHEMA,
+  spotDetailsSchema,
   SPOT_LIMITS,
   type SpotDetails,
   type SpotErrorCode,
@@ -34,11 +34,11 @@ export function SpotFormSheet({
   const { values, errors, submitCount, isSubmitting, setFieldValue, submitForm } = useFormik({
     initialValues: initialDetails,
     enableReinitialize: true,
-    validationSchema: SPOT_DETAILS_SCHEMA,
+    validationSchema: spotDetailsSchema,
     async onSubmit(details, { resetForm }) {
       setHasSaveFailed(false);
       try {
-        await onSave(SPOT_DETAILS_SCHEMA.cast(details));
+        await onSave(spotDetailsSchema.cast(details));
         Keyboard.dismiss();
         sheetProps.onClose();
         resetForm();

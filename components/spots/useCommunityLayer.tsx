@@ -7,8 +7,8 @@ import type { CommunityArea } from '../../domain/community/areas';
 import { getRegionBounds, type MapRegion } from '../../domain/mapRegion';
 import { useCommunityAreas } from '../../hooks/community/useCommunityAreas';
 import type { MapArea, MapMarker } from '../../services/map';
+import { MapNotice } from '../map/MapNotice';
 import { CommunityPin } from './CommunityPin';
-import { MapNotice } from './MapNotice';
 
 const AREA_SIZE = { latDelta: 0.1, lonDelta: 0.1 };
 

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { sumBy } from '../../domain/arithmetic';
 import type { TackleItem } from '../../domain/tackle';
 import {
   filterTackleEntries,
@@ -34,7 +35,7 @@ export function TackleList({ items }: { items: readonly TackleItem[] }): ReactEl
   const now = useNow(HOUR_MS);
   const [filter, setFilter] = useState<TackleFilter>('all');
   const entries = useMemo(() => listTackleEntries(items, catches), [items, catches]);
-  const catchCount = entries.reduce((sum, entry) => sum + entry.catchCount, 0);
+  const catchCount = sumBy(entries, (entry) => entry.catchCount);
   const unusedCount = filterTackleEntries(entries, 'unused', now).length;
 
   const header = (

@@ -1,3 +1,4 @@
+import { clampValue } from '../../domain/arithmetic';
 import type { Position } from '../../domain/position';
 import { HOUR_MS } from '../../domain/time';
 import { STEP_HOURS } from '../../functions/src/forecast/layerRecipes';
@@ -12,7 +13,7 @@ export function generateVariable(variable: Variable, { lat, lon }: Position, tim
   const x = lon - (time / HOUR_MS) * DRIFT_DEGREES_PER_HOUR;
   const bend = 11 * sampleNoise(x / 9, lat / 6);
   const phase = ((x - 0.8 * lat + bend) / FRONT_SPACING_DEGREES) * 2 * Math.PI;
-  const activity = Math.min(Math.max(3.2 * sampleNoise(x / 11 + 40, lat / 9) - 0.85, 0.5), 1);
+  const activity = clampValue(3.2 * sampleNoise(x / 11 + 40, lat / 9) - 0.85, 0.5, 1);
   // From 0 between two fronts to 1 on a strong one. A positive lead looks east of the front.
   const getFrontStrength = (lead: number): number => ((1 + Math.cos(phase - lead)) / 2) * activity;
   const cells = sampleNoise(x * 1.9, lat * 2.4);
@@ -26,7 +27,7 @@ export function generateVariable(variable: Variable, { lat, lon }: Position, tim
     case 'precipitation':
       return STEP_HOURS.global * (10 ** (reflectivity / 10) / 200) ** 0.625;
     case 'cloud_cover':
-      return Math.min(Math.max(115 * getFrontStrength(0) + 130 * cells - 75, 0), 100);
+      return clampValue(115 * getFrontStrength(0) + 130 * cells - 75, 0, 100);
     case 'cape':
       return getFrontStrength(0.9) ** 2 * (1200 + 3000 * cells);
     case 'wind_speed_10m':

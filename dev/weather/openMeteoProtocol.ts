@@ -1,3 +1,4 @@
+import { isValidPosition } from '../../domain/position';
 import { SECOND_MS } from '../../domain/time';
 import { THUNDERSTORM_CODE, type OpenMeteoVariable } from '../../domain/weather/openMeteo';
 import { generateWeather, type GeneratedHour } from './generateWeather';
@@ -40,7 +41,7 @@ export function answerOpenMeteoRequest({ searchParams }: URL, time: number): Jso
   const lon = Number(searchParams.get('longitude') ?? NaN);
   const pastHourCount = Number(searchParams.get('past_hours') ?? 0);
   const forecastHourCount = Number(searchParams.get('forecast_hours') ?? MAX_FORECAST_HOUR_COUNT);
-  if (!(Math.abs(lat) <= 90 && Math.abs(lon) <= 180)) {
+  if (!isValidPosition({ lat, lon })) {
     return createOpenMeteoError(400, 'latitude or longitude is out of range');
   }
   if (!(pastHourCount <= MAX_PAST_HOUR_COUNT && forecastHourCount <= MAX_FORECAST_HOUR_COUNT)) {

@@ -5,7 +5,7 @@ import { listCorrections } from './typos';
 import { findByPrefixes, type Postings } from './wordIndex';
 
 /** Characters past this length are ignored. */
-export const MAX_QUERY_LENGTH = 60;
+const MAX_QUERY_LENGTH = 60;
 /** Terms past this count are ignored. */
 const MAX_TERM_COUNT = 8;
 /** A shorter Latin term must start a word: "rap" should not find "Trap". */

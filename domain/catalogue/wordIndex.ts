@@ -1,3 +1,4 @@
+import { addToGroup } from '../groups';
 import { compactText } from './text';
 
 /** Finds items by the start of a word in their names. */
@@ -14,21 +15,15 @@ export function createWordIndex(names: readonly string[]): WordIndex {
   // Tokens repeat, so they are grouped before any regular expression runs on them.
   const itemIndexesByToken = new Map<string, number[]>();
   names.forEach((name, itemIndex) => {
-    name.split(' ').forEach((token) => {
-      const itemIndexes = itemIndexesByToken.get(token);
-      if (itemIndexes) itemIndexes.push(itemIndex);
-      else itemIndexesByToken.set(token, [itemIndex]);
-    });
+    name.split(' ').forEach((token) => addToGroup(itemIndexesByToken, token, itemIndex));
   });
 
   const postingsByWord = new Map<string, Postings>();
   itemIndexesByToken.forEach((itemIndexes, token) => {
     const parts = token.split(/[-/']/);
-    (parts.length > 1 ? [token, ...parts] : parts).map(compactText).forEach((word) => {
-      const postings = postingsByWord.get(word);
-      if (postings) postings.push(itemIndexes);
-      else postingsByWord.set(word, [itemIndexes]);
-    });
+    (parts.length > 1 ? [token, ...parts] : parts)
+      .map(compactText)
+      .forEach((word) => addToGroup(postingsByWord, word, itemIndexes));
   });
   return { sortedWords: [...postingsByWord.keys()].sort(), postingsByWord };
 }

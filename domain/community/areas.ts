@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { LureTypeId } from '../lures';
 import type { Position } from '../position';
 import { getDayNumber } from '../time';
@@ -93,7 +94,7 @@ export function toCommunityArea(activity: AreaActivity, time: number): Community
   return {
     id: getAreaId(activity),
     ...getPostArea(activity),
-    catchCount: tallies.reduce((sum, tally) => sum + tally.catchCount, 0),
+    catchCount: sumBy(tallies, (tally) => tally.catchCount),
     topSpeciesId: rankTallies(tallies, (tally) => tally.speciesId)[0]?.id ?? null,
   };
 }

@@ -1,3 +1,5 @@
+import { clampValue } from '../arithmetic';
+
 export const FORECAST_LAYERS = ['radar', 'wind', 'gusts', 'cape', 'cloud'] as const;
 export type ForecastLayer = (typeof FORECAST_LAYERS)[number];
 
@@ -63,7 +65,7 @@ export function getScaleFraction({ minValue, maxValue }: ColorScale, value: numb
 
 /** Interpolates linearly between stops. A value outside scale has the colour of the nearer end. */
 export function getScaleColor({ minValue, maxValue, stops }: ColorScale, value: number): Rgba {
-  const clampedValue = Math.min(Math.max(value, minValue), maxValue);
+  const clampedValue = clampValue(value, minValue, maxValue);
   const upperIndex = stops.findIndex(([stop], index) => index > 0 && stop >= clampedValue);
   const [lowerValue, lowerColor] = stops[upperIndex - 1]!;
   const [upperValue, upperColor] = stops[upperIndex]!;

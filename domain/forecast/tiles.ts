@@ -1,3 +1,4 @@
+import { clampValue } from '../arithmetic';
 import { toRadians, type Position } from '../position';
 
 export const TILE_SIZE = 256;
@@ -16,7 +17,7 @@ export interface Tile {
 export function findTile({ lat, lon }: Position, zoom: number): Tile {
   const z = Math.min(zoom, MAX_TILE_ZOOM);
   const toIndex = (fraction: number): number =>
-    Math.min(Math.max(Math.floor(fraction * 2 ** z), 0), 2 ** z - 1);
+    clampValue(Math.floor(fraction * 2 ** z), 0, 2 ** z - 1);
   return {
     z,
     x: toIndex((lon + 180) / 360),

@@ -24,7 +24,7 @@ export function getLureKey({ lure }: Catch): string | null {
   return lure?.name.toLowerCase() || null;
 }
 
-export function hasActiveFilter(filters: CatchFilters): boolean {
+function hasActiveFilter(filters: CatchFilters): boolean {
   return Object.values(filters).some(Boolean);
 }
 

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { Catch } from '../catches';
 
 /** The catches that share one value of some property. */
@@ -25,5 +26,5 @@ export function countCatchesBy<Key>(
 }
 
 export function sumCounts(groups: readonly { count: number }[]): number {
-  return groups.reduce((total, { count }) => total + count, 0);
+  return sumBy(groups, ({ count }) => count);
 }

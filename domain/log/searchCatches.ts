@@ -3,16 +3,14 @@ import memoizeOne from 'memoize-one';
 import { getLureType } from '../../data/lureTypes';
 import { findSpecies, findSpeciesByName } from '../../data/species';
 import type { Catch } from '../catches';
+import { removeAccents } from '../removeAccents';
 import type { Spot } from '../spots';
 
 type SpotsById = ReadonlyMap<string, Spot>;
 
 /** Removes case and accents, and the apostrophes that keyboards write in different ways. */
 function normalizeText(text: string): string {
-  return text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’]/g, '');
+  return removeAccents(text.toLowerCase()).replace(/['’]/g, '');
 }
 
 function buildSearchText(

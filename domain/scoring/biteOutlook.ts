@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { Position } from '../position';
 import { getSeason } from '../season';
 import type { Species } from '../species';
@@ -51,7 +52,7 @@ export function rateBiteScore(score: number): BiteRating {
 function calculateBiteScore(picks: readonly SpeciesPick[]): number {
   const bestPicks = picks.slice(0, BITE_SPECIES_COUNT);
   if (bestPicks.length === 0) return 0;
-  return Math.round(bestPicks.reduce((total, pick) => total + pick.score, 0) / bestPicks.length);
+  return Math.round(sumBy(bestPicks, (pick) => pick.score) / bestPicks.length);
 }
 
 function scoreHour(

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { PressureTrend } from '../conditions';
 import {
   calculateTermPoints,
@@ -67,7 +68,7 @@ export function buildScoreBreakdown(
     pressure: `${conditions.pressureTrend ?? 'unknown'}Pressure`,
   };
   const getPoints = (term: ScoreTerm): number => calculateTermPoints(term, pick.fits);
-  const flooredTotal = SCORE_TERMS.reduce((total, term) => total + Math.floor(getPoints(term)), 0);
+  const flooredTotal = sumBy(SCORE_TERMS, (term) => Math.floor(getPoints(term)));
   const roundedUpTerms = [...SCORE_TERMS]
     .sort((a, b) => (getPoints(b) % 1) - (getPoints(a) % 1))
     .slice(0, pick.score - flooredTotal);

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import type { PressureTrend } from '../conditions';
 import type { Season } from '../season';
 import { RARITIES, type Species, type TemperatureRange } from '../species';
@@ -73,7 +74,7 @@ export function scoreSpecies(species: Species, conditions: ScoringConditions): S
     clarity: clarity === null ? null : Number(species.preferredClarity.includes(clarity)),
     pressure: pressureTrend === null ? null : PRESSURE_FITS[pressureTrend],
   };
-  const points = SCORE_TERMS.reduce((total, term) => total + calculateTermPoints(term, fits), 0);
+  const points = sumBy(SCORE_TERMS, (term) => calculateTermPoints(term, fits));
   return { species, score: Math.round(points), fits };
 }
 

@@ -1,7 +1,6 @@
-import { convertToMetric } from '../units';
+import { convertToMetric, KPH_PER_METER_PER_SECOND } from '../units';
 
 const PASCALS_PER_HPA = 100;
-const KPH_PER_METRE_PER_SECOND = 3.6;
 
 /**
  * Converts value from a unit as Open-Meteo or api.weather.gov spells it to the stored unit.
@@ -25,7 +24,7 @@ export function convertProviderValue(value: number | null, unit: string | null):
     case 'wmoUnit:Pa':
       return value / PASCALS_PER_HPA;
     case 'm/s':
-      return value * KPH_PER_METRE_PER_SECOND;
+      return value * KPH_PER_METER_PER_SECOND;
     case '°F':
       return convertToMetric('temperature', value, 'imperial');
     case 'mp/h':

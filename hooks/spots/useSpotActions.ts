@@ -23,7 +23,7 @@ export function useSpotActions(): SpotActions {
   const { createId, haptics } = useServices();
   const stores = useStores();
   const showToast = useToast();
-  const awaitWrite = useWriteFeedback();
+  const confirmWrite = useWriteFeedback();
 
   function showSuccess(message: string): void {
     haptics.playSuccess();
@@ -52,11 +52,11 @@ export function useSpotActions(): SpotActions {
 
     async moveSpot(spotId, { lat, lon }) {
       const write = stores.spots.update(spotId, (spot) => editSpot(spot, { lat, lon }, Date.now()));
-      if (await awaitWrite(write)) showSuccess(t('spots.placement.moved'));
+      if (await confirmWrite(write)) showSuccess(t('spots.placement.moved'));
     },
 
     async removeSpot(spotId) {
-      if (await awaitWrite(deleteSpot(stores, spotId))) showSuccess(t('spots.deletion.done'));
+      if (await confirmWrite(deleteSpot(stores, spotId))) showSuccess(t('spots.deletion.done'));
     },
   };
 }

@@ -17,11 +17,11 @@ export function useWater(): WaterDescription {
 export function useChangeWater(): (change: WaterChange) => void {
   const { spots, placeSelection } = useStores();
   const { spot } = usePlaceSelection();
-  const awaitWrite = useWriteFeedback();
+  const confirmWrite = useWriteFeedback();
   return (change) => {
     const write = spot
       ? spots.update(spot.id, (current) => ({ ...current, ...change, updatedAt: Date.now() }))
       : placeSelection.update(change);
-    void awaitWrite(write);
+    void confirmWrite(write);
   };
 }

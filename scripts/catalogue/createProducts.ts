@@ -3,9 +3,9 @@ import {
   type LureProduct,
   type ProductTarget,
 } from '../../domain/catalogue/products';
+import { splitIntoGroups } from '../../domain/groups';
 import { classifyListing, parseLureTypeId } from './classifyListing';
 import { findTarget } from './findTarget';
-import { groupBy } from './groupBy';
 import { mergeListings, type MergedListing, type SourceRow } from './mergeListings';
 import { readTable } from './readTable';
 
@@ -66,9 +66,9 @@ function sortProducts(products: ProductRecord[]): ProductRecord[] {
 /** Returns the products of `rows` and the staples, the well-known brands first. */
 export function createProducts(rows: readonly SourceRow[]): ProductRecord[] {
   const products = [...mergeListings(rows).map(createListedProduct), ...readStaples()];
-  const duplicate = groupBy(products, ({ brand, model }) => createProductId(brand, model)).find(
-    (group) => group.length > 1,
-  )?.[0];
+  const duplicate = splitIntoGroups(products, ({ brand, model }) =>
+    createProductId(brand, model),
+  ).find((group) => group.length > 1)?.[0];
   if (duplicate)
     throw new Error(`More than one product is named "${duplicate.brand} ${duplicate.model}"`);
   return sortProducts(products);

@@ -4,9 +4,9 @@ import {
   ROW_SEPARATOR,
   type CompiledCatalogue,
 } from '../../domain/catalogue/compiledCatalogue';
+import { splitIntoGroups } from '../../domain/groups';
 import type { LureTypeId } from '../../domain/lures';
 import type { ProductRecord } from './createProducts';
-import { groupBy } from './groupBy';
 
 interface Dictionary<Value> {
   values: Value[];
@@ -15,7 +15,7 @@ interface Dictionary<Value> {
 
 /** Lists the distinct `occurrences`, the most frequent first so that their indexes are short. */
 function createDictionary<Value>(occurrences: readonly Value[]): Dictionary<Value> {
-  const values = groupBy(occurrences, (value) => JSON.stringify(value))
+  const values = splitIntoGroups(occurrences, (value) => JSON.stringify(value))
     .sort((left, right) => right.length - left.length)
     .map(([value]) => value);
   const indexes = new Map(values.map((value, index) => [JSON.stringify(value), index]));
@@ -53,7 +53,7 @@ export function encodeCatalogue(
     usageTypeIds: usages.values.map(([lureTypeId]) => lureTypeId),
     usageTargetIndexes: usages.values.map(([, targetIndex]) => targetIndex),
     colors: joinRows(colors.values.map((color) => [color])),
-    brands: groupBy(products, ({ brand, source }) => `${brand}/${source}`).map((group) => ({
+    brands: splitIntoGroups(products, ({ brand, source }) => `${brand}/${source}`).map((group) => ({
       brand: group[0].brand,
       source: group[0].source,
       rows: joinRows(group.map(encodeProduct)),

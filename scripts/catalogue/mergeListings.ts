@@ -1,7 +1,7 @@
 import { compactText, JAPANESE_PATTERN } from '../../domain/catalogue/text';
+import { splitIntoGroups, type Group } from '../../domain/groups';
 import { cleanColor } from './cleanColor';
 import { cleanName, type CleanName } from './cleanName';
-import { groupBy, type Group } from './groupBy';
 
 export const SOURCE_COLUMNS = [
   'brand',
@@ -30,7 +30,7 @@ interface Listing extends CleanName {
 const SIZE_PATTERN = / F?\d[\d.]*[A-Z]{0,3}(\/\S+)?( (F|S|SP|SS))?(?= |$)/g;
 
 function removeDuplicateNames(names: string[]): string[] {
-  return groupBy(names, compactText).map(([name]) => name);
+  return splitIntoGroups(names, compactText).map(([name]) => name);
 }
 
 /** Returns a key that is equal for the spellings of one model. */
@@ -105,13 +105,13 @@ function mergeGroup(listings: Group<Listing>): MergedListing {
 
 /** Translates `rows`, drops those that are not lures, and merges the rest by brand and model. */
 export function mergeListings(rows: readonly SourceRow[]): MergedListing[] {
-  const listings = groupBy(rows, ({ brand, model }) => `${brand}/${model}`).flatMap(
+  const listings = splitIntoGroups(rows, ({ brand, model }) => `${brand}/${model}`).flatMap(
     (group) => createListing(group) ?? [],
   );
-  const spellingGroups = groupBy(listings, createMergeKey).map((group) =>
+  const spellingGroups = splitIntoGroups(listings, createMergeKey).map((group) =>
     group.sort((left, right) => scoreSpelling(right) - scoreSpelling(left)),
   );
-  return groupBy(spellingGroups, ([listing]) => createModelKey(listing))
+  return splitIntoGroups(spellingGroups, ([listing]) => createModelKey(listing))
     .flatMap(mergeSingleSize)
     .map(mergeGroup);
 }

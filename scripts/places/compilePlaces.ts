@@ -1,6 +1,7 @@
-// Usage: npm run compile:places -- WATERS_CSV_GZ
+// Usage: npm run places:compile -- WATERS_CSV_GZ
 import { writeFileSync } from 'node:fs';
 import { brotliCompressSync } from 'node:zlib';
+import { groupBy } from '../../domain/groups';
 import { PLACE_KINDS } from '../../domain/places';
 import { calculateDistanceKm } from '../../domain/position';
 import { COORDINATE_SCALE, type PlaceTable } from '../../functions/src/places/placeTable';
@@ -13,21 +14,9 @@ const MIN_DISTINCT_DISTANCE_KM = 0.3;
 const NAMESAKE_DISTANCE_KM = 10;
 const MAX_NAMESAKE_PROMINENCE = 5;
 
-function groupPlaces(
-  places: SourcePlace[],
-  getKey: (place: SourcePlace) => string,
-): Map<string, SourcePlace[]> {
-  const groups = new Map<string, SourcePlace[]>();
-  for (const place of places) {
-    const key = getKey(place);
-    groups.set(key, [...(groups.get(key) ?? []), place]);
-  }
-  return groups;
-}
-
 /** Removes a water that lies within a better-known water of the same name and state. */
 function removeDuplicates(waters: SourcePlace[]): SourcePlace[] {
-  const groups = groupPlaces(waters, (water) => `${water.stateCode} ${splitWords(water.name)}`);
+  const groups = groupBy(waters, (water) => `${water.stateCode} ${splitWords(water.name)}`);
   const isWithin = (water: SourcePlace, other: SourcePlace): boolean =>
     calculateDistanceKm(water, other) <
     Math.max(Math.sqrt(other.areaKm2), MIN_DISTINCT_DISTANCE_KM);
@@ -41,7 +30,7 @@ function removeDuplicates(waters: SourcePlace[]): SourcePlace[] {
 /** Most lakes have no recorded area; one that shares its name with a nearby town is well known. */
 function promoteNamesakes(waters: SourcePlace[], towns: SourcePlace[]): SourcePlace[] {
   const getKey = ({ name }: SourcePlace): string => name.replace(/^Lake | Lake$/, '');
-  const townsByName = groupPlaces(towns, getKey);
+  const townsByName = groupBy(towns, getKey);
   return waters.map((water) => {
     const townProminences = (townsByName.get(getKey(water)) ?? [])
       .filter((town) => calculateDistanceKm(town, water) < NAMESAKE_DISTANCE_KM)

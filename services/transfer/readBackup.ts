@@ -1,9 +1,10 @@
+import { sumBy } from '../../domain/arithmetic';
 import {
   BACKUP_KINDS,
   getPhotoPath,
   getRecordsPathPrefix,
   MANIFEST_PATH,
-  MANIFEST_SCHEMA,
+  manifestSchema,
   type BackupKind,
   type BackupManifest,
 } from '../../domain/transfer/backup/manifest';
@@ -41,10 +42,7 @@ export async function readBackup(
       .filter(([path]) => path.startsWith(getRecordsPathPrefix(kind)))
       .map(([, entry]) => entry);
 
-  const byteCount = BACKUP_KINDS.flatMap(listEntries).reduce(
-    (sum, entry) => sum + entry.byteCount,
-    0,
-  );
+  const byteCount = sumBy(BACKUP_KINDS.flatMap(listEntries), (entry) => entry.byteCount);
   if (byteCount > MAX_RECORDS_BYTES)
     throw new TransferError('unsafeArchive', `The records take ${byteCount} bytes`);
 
@@ -101,7 +99,7 @@ async function readManifest(
   if (json === '') throw new TransferError('damagedArchive', `${MANIFEST_PATH} is damaged`);
 
   const manifest = parseStoredJson(json);
-  if (!MANIFEST_SCHEMA.isValidSync(manifest))
+  if (!manifestSchema.isValidSync(manifest))
     throw new TransferError('notBackup', `${MANIFEST_PATH} is invalid`);
   if (manifest.formatVersion > FORMAT_VERSION) {
     throw new TransferError(

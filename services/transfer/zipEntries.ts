@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { Inflate } from 'fflate';
 
+import { sumBy } from '../../domain/arithmetic';
 import { TransferError } from '../../domain/transfer/transferError';
 import type { DocumentReader } from '../documents';
 import { readCompressedBytes, readZipDirectory, type ZipEntry } from './zipDirectory';
@@ -28,7 +29,7 @@ export async function listSafeEntries(reader: DocumentReader): Promise<ZipEntry[
       );
     }
   }
-  const totalByteCount = entries.reduce((sum, entry) => sum + entry.compressedByteCount, 0);
+  const totalByteCount = sumBy(entries, (entry) => entry.compressedByteCount);
   if (totalByteCount > reader.byteCount)
     throw new TransferError('unsafeArchive', 'The entries overlap');
   return entries;

@@ -3,11 +3,12 @@ import { FORECAST_PAST_DAY_COUNT, type PastDayCount } from '../../domain/weather
 import {
   findWeatherHour,
   parseWeatherReport,
+  WEATHER_TIMEOUT_MS,
   WeatherFormatError,
   type WeatherReport,
 } from '../../domain/weather/weatherReport';
+import { postJson } from '../fetchJson';
 import { reportError } from '../reportError';
-import { fetchJson } from './fetchJson';
 import { fetchNwsReport } from './fetchNwsReport';
 
 export const NWS_URL = 'https://api.weather.gov';
@@ -35,12 +36,8 @@ export function createWeatherService({ functionsUrl, nwsUrl }: WeatherEndpoints)
     async fetchReport(position, pastDayCount) {
       const cell = roundPosition(position);
       try {
-        // The position is posted, because the hosting platform logs URLs.
-        const json = await fetchJson(`${functionsUrl}/weather`, {
-          method: 'POST',
-          headers: { 'Content-Type': 'application/json' },
-          body: JSON.stringify({ ...cell, pastDayCount }),
-        });
+        const body = { ...cell, pastDayCount };
+        const json = await postJson(`${functionsUrl}/weather`, WEATHER_TIMEOUT_MS, body);
         return requireCurrentHour(parseWeatherReport(json));
       } catch (error) {
         // The National Weather Service keeps only a week of observations.

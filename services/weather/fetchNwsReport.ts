@@ -10,11 +10,12 @@ import {
 import {
   findWeatherHour,
   floorToHour,
+  WEATHER_TIMEOUT_MS,
   type WeatherHour,
   type WeatherReport,
 } from '../../domain/weather/weatherReport';
+import { fetchJson, HttpStatusError } from '../fetchJson';
 import { reportError } from '../reportError';
-import { fetchJson, HttpStatusError } from './fetchJson';
 
 // api.weather.gov refuses a request that does not identify its application.
 const HEADERS = { 'User-Agent': 'Riffle fishing app', Accept: 'application/geo+json' };
@@ -23,10 +24,10 @@ const MAX_STATION_COUNT = 3;
 /** Retries once after status 500, which api.weather.gov returns intermittently. */
 async function fetchNwsJson(url: string): Promise<unknown> {
   try {
-    return await fetchJson(url, { headers: HEADERS });
+    return await fetchJson(url, WEATHER_TIMEOUT_MS, { headers: HEADERS });
   } catch (error) {
     if (error instanceof HttpStatusError && error.status === 500)
-      return fetchJson(url, { headers: HEADERS });
+      return fetchJson(url, WEATHER_TIMEOUT_MS, { headers: HEADERS });
     throw error;
   }
 }

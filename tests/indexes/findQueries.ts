@@ -15,7 +15,7 @@ export interface QueryShape {
   orderedFields: IndexField[];
 }
 
-export const DYNAMIC_NAME = '(dynamic)';
+const DYNAMIC_NAME = '(dynamic)';
 
 function getCalleeName({ expression }: ts.CallExpression): string {
   return ts.isPropertyAccessExpression(expression) ? expression.name.text : expression.getText();

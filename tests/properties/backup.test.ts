@@ -10,7 +10,8 @@ import { LURE_TYPE_IDS } from '../../domain/lures';
 import { formatCsvRows } from '../../domain/transfer/formatCatchesCsv';
 import { TransferError } from '../../domain/transfer/transferError';
 import { CLARITIES, COVERS } from '../../domain/water';
-import { buildCatch, createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
+import { buildCatchRecord } from '../support/buildCatchRecord';
+import { createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
 
 // Yielding between runs lets a Vitest worker answer its runner on a slow machine.
 fc.configureGlobal({ asyncAfterEach: () => setImmediate() });
@@ -41,7 +42,7 @@ const catchWithPhoto = fc
   })
   .map(({ photo, ...fields }) => ({
     photo,
-    record: buildCatch({ ...fields, photoKey: photo && `${fields.id}.jpg` }),
+    record: buildCatchRecord({ ...fields, photoKey: photo && `${fields.id}.jpg` }),
   }));
 const spot = fc
   .record({

@@ -4,7 +4,6 @@ import { createMemoryDocument, createMemoryReader } from '../../dev/fakes/create
 import { createMemoryPhotoFiles } from '../../dev/fakes/createMemoryPhotoFiles';
 import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createStorageEntries } from '../../dev/seed/createStorageEntries';
-import { createCatch } from '../../domain/catches';
 import { previewImport, readCsvDocument } from '../../services/transfer/previewImport';
 import { readBackup } from '../../services/transfer/readBackup';
 import { planRestore, restoreBackup } from '../../services/transfer/restoreBackup';
@@ -12,19 +11,6 @@ import { readSavedRecords, saveImport } from '../../services/transfer/saveImport
 import { createOwnerStores } from '../../store/createStores';
 
 export const NOW = Date.parse('2026-09-01T15:00Z');
-
-export function buildCatch(fields = {}) {
-  const caughtAt = Date.parse('2026-06-14T11:05Z');
-  return createCatch({
-    id: 'catch-1',
-    userId: 'guest',
-    caughtAt,
-    updatedAt: caughtAt,
-    timeZone: 'America/Chicago',
-    speciesId: 'walleye',
-    ...fields,
-  });
-}
 
 /** Returns in-memory storage, photo files and stores. photos maps photo keys to contents. */
 export function createPhone({ account = undefined, records = {}, photos = {} } = {}) {

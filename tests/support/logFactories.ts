@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCatch, type Catch } from '../../domain/catches';
+import type { Catch } from '../../domain/catches';
 import { DAY_MS, fromWallClockTime } from '../../domain/time';
+import { buildCatchRecord } from './buildCatchRecord';
 
 /** Zones on both sides of UTC and the equator, with a half-hour offset and a half-hour transition. */
 export const TIME_ZONES = [
@@ -16,15 +17,7 @@ export const TIME_ZONES = [
 export function buildCatchAt(localTime: string, fields: Partial<Catch> = {}) {
   const { timeZone = 'America/Chicago' } = fields;
   const caughtAt = fromWallClockTime(Date.parse(`${localTime}Z`), timeZone);
-  return createCatch({
-    id: randomUUID(),
-    userId: 'guest',
-    speciesId: 'walleye',
-    caughtAt,
-    timeZone,
-    updatedAt: caughtAt,
-    ...fields,
-  });
+  return buildCatchRecord({ id: randomUUID(), caughtAt, timeZone, updatedAt: caughtAt, ...fields });
 }
 
 /** Returns a catch at 09:30 on date, as "2026-06-15". */

@@ -4,11 +4,12 @@ import { createMemoryReader } from '../../dev/fakes/createFakeDocuments';
 import { createBackupArchive } from '../../dev/seed/createBackupArchive';
 import { readBackup } from '../../services/transfer/readBackup';
 import { writeBackup } from '../../services/transfer/writeBackup';
-import { buildCatch, createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
+import { buildCatchRecord } from '../support/buildCatchRecord';
+import { createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
 
 const RECORDS_PATH = 'records/catches-1.jsonl';
 const photo = strToU8('photo contents');
-const record = buildCatch({ photoKey: 'a.jpg' });
+const record = buildCatchRecord({ photoKey: 'a.jpg' });
 const state = { records: { catches: [record] }, photos: { 'a.jpg': photo } };
 const archive = await createBackupArchive(state);
 const entries = unzipSync(archive);
@@ -29,7 +30,7 @@ describe('writing', () => {
 
   test('writes each photo before reading the next', async () => {
     const phone = createPhone({
-      records: { catches: [record, buildCatch({ id: 'b', photoKey: 'b.jpg' })] },
+      records: { catches: [record, buildCatchRecord({ id: 'b', photoKey: 'b.jpg' })] },
       photos: { 'a.jpg': photo, 'b.jpg': photo },
     });
     const readBytes = vi.spyOn(phone.photoFiles, 'readBytes');

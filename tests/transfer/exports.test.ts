@@ -4,7 +4,8 @@ import { createSampleRecords } from '../../dev/seed/createSampleRecords';
 import { MINUTE_MS } from '../../domain/time';
 import { formatCsvHeader, formatCsvRows } from '../../domain/transfer/formatCatchesCsv';
 import { formatSpotsGpx } from '../../domain/transfer/formatSpotsGpx';
-import { buildCatch, createPhone, NOW, previewCsv } from '../support/createPhone';
+import { buildCatchRecord } from '../support/buildCatchRecord';
+import { createPhone, NOW, previewCsv } from '../support/createPhone';
 
 const records = createSampleRecords(12, 'guest', NOW);
 const FORMULAS = ['=1+1', '+1', '-2 below', '@SUM(A1)', '=A1\nsecond line', "'=quoted"];
@@ -15,7 +16,8 @@ function formatCsv(catches, units = 'imperial') {
 }
 
 function exportRow(fields) {
-  return Papa.parse(formatCsv([buildCatch(fields)]), { header: true }).data[0];
+  const record = buildCatchRecord({ caughtAt: Date.parse('2026-06-14T11:05Z'), ...fields });
+  return Papa.parse(formatCsv([record]), { header: true }).data[0];
 }
 
 describe('CSV', () => {
@@ -24,7 +26,9 @@ describe('CSV', () => {
   });
 
   test.each(FORMULAS)('imports the escaped text %j as it was', async (notes) => {
-    expect((await previewCsv(formatCsv([buildCatch({ notes })]))).catches[0].notes).toBe(notes);
+    expect((await previewCsv(formatCsv([buildCatchRecord({ notes })]))).catches[0].notes).toBe(
+      notes,
+    );
   });
 
   test('leaves a negative number a number', () => {

@@ -1,13 +1,7 @@
 import { createSampleRecords } from '../../dev/seed/createSampleRecords';
 import { undoImport } from '../../services/transfer/saveImport';
-import {
-  buildCatch,
-  createPhone,
-  importCsv,
-  listRecords,
-  NOW,
-  previewCsv,
-} from '../support/createPhone';
+import { buildCatchRecord } from '../support/buildCatchRecord';
+import { createPhone, importCsv, listRecords, NOW, previewCsv } from '../support/createPhone';
 
 const TWO_IDENTICAL_FISH =
   'Date,Time,Fish,Length\n3/6/2026,7:00,Bluegill,8\n3/6/2026,7:00,Bluegill,8';
@@ -51,7 +45,8 @@ describe('duplicates', () => {
   });
 
   test('a catch logged by hand accounts for one fish of the file', async () => {
-    const phone = createPhone({ records: { catches: [buildCatch({ lengthCm: 47 })] } });
+    const record = buildCatchRecord({ caughtAt: Date.parse('2026-06-14T11:05Z'), lengthCm: 47 });
+    const phone = createPhone({ records: { catches: [record] } });
     const preview = await importCsv(
       phone,
       'Date,Time,Fish,Length,Qty\n2026-06-14,6:05,Walleye,18.5 in,3',
@@ -105,9 +100,9 @@ describe('saving', () => {
   });
 
   test('undo removes the imported catches and spots only', async () => {
-    const phone = createPhone({ records: { catches: [buildCatch()], spots } });
+    const phone = createPhone({ records: { catches: [buildCatchRecord()], spots } });
     await undoImport(phone.log, await importCsv(phone, CATCH_AT_SPOT), NOW);
-    expect(listRecords(phone, 'catches')).toEqual([buildCatch()]);
+    expect(listRecords(phone, 'catches')).toEqual([buildCatchRecord()]);
     expect(listRecords(phone, 'spots')).toEqual(spots);
   });
 

@@ -3,12 +3,13 @@ import { createSampleRecords } from '../../dev/seed/createSampleRecords';
 import { toFormValues } from '../../domain/catchForm/formValues';
 import { createTombstone, markEdited } from '../../domain/records';
 import { editSpot } from '../../domain/spots';
-import { buildCatch, createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
+import { buildCatchRecord } from '../support/buildCatchRecord';
+import { createPhone, listRecords, NOW, restoreArchive } from '../support/createPhone';
 
 const BACKUP_TIME = NOW - 1000;
 const ADA = { uid: 'ada', email: null };
 const photos = { 'a.jpg': Uint8Array.of(1, 2, 3) };
-const record = buildCatch({ photoKey: 'a.jpg' });
+const record = buildCatchRecord({ photoKey: 'a.jpg' });
 const sharedRecord = {
   ...record,
   userId: 'ada',
@@ -29,7 +30,7 @@ test('an older backup restored over newer entries is merged by id, and nothing n
   const newerRecords = {
     catches: [
       markEdited({ ...catches[0], notes: 'Edited' }, NOW),
-      buildCatch({ id: 'logged-later' }),
+      buildCatchRecord({ id: 'logged-later' }),
     ],
     spots: [editSpot(spots[0], { clarity: 'muddy' }, NOW)],
     tackleItems: [markEdited({ ...tackleItems[0], quantity: 9 }, NOW)],

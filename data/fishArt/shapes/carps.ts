@@ -1,6 +1,6 @@
 import type { FishShape } from '../../../domain/illustrations/fish/types';
 
-export const CARP: FishShape = {
+const CARP: FishShape = {
   back: [-2, 1, 4.4, 8.8, 14.2, 18.2, 19.4, 17.6, 13.6, 9.2, 6.8, 7],
   belly: [3.2, 4.8, 6.6, 9, 12, 14.8, 16.4, 15.8, 13, 8.8, 6.6, 6.8],
   headLength: 27,

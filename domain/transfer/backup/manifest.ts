@@ -24,18 +24,18 @@ export interface BackupManifest {
 }
 
 /** Epoch milliseconds that every date formatter accepts. Firestore's rules require an integer. */
-export const TIME_SCHEMA = number()
+export const timeSchema = number()
   .integer()
   .min(Date.UTC(1000, 0))
   .max(Date.UTC(9999, 0))
   .defined();
 
-export const MANIFEST_SCHEMA: ObjectSchema<BackupManifest> = object({
+export const manifestSchema: ObjectSchema<BackupManifest> = object({
   format: string()
     .oneOf([BACKUP_FORMAT] as const)
     .defined(),
   formatVersion: number().integer().positive().defined(),
-  createdAt: TIME_SCHEMA,
+  createdAt: timeSchema,
   recordCount: number().integer().min(0).defined(),
 })
   .strict()

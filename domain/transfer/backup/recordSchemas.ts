@@ -13,7 +13,7 @@ import type { TackleItem } from '../../tackle';
 import { UNIT_SYSTEMS } from '../../units';
 import { CLARITIES, COVERS } from '../../water';
 import { isValidTimeZone, MAX_UTC_OFFSET_MINUTES } from '../timeZones';
-import { TIME_SCHEMA, type BackupKind } from './manifest';
+import { timeSchema, type BackupKind } from './manifest';
 
 /** The record type of each kind. A restored photo is identified again, so its result is not read. */
 export interface BackupRecordTypes {
@@ -52,7 +52,7 @@ function isRounded(area: Position | null): boolean {
   return roundedArea.lat === area.lat && roundedArea.lon === area.lon;
 }
 
-const ownedFields = { id, userId: string().max(128).defined(), updatedAt: TIME_SCHEMA };
+const ownedFields = { id, userId: string().max(128).defined(), updatedAt: timeSchema };
 
 const syncedFields = {
   ...ownedFields,
@@ -89,7 +89,7 @@ const catches: ObjectSchema<Catch> = object({
   weightKg: size.max(CATCH_LIMITS.maxWeightKg),
   waterTempC: reading,
   depthM: size.max(CATCH_LIMITS.maxDepthM),
-  caughtAt: TIME_SCHEMA,
+  caughtAt: timeSchema,
   utcOffsetMinutes: number()
     .integer()
     .min(-MAX_UTC_OFFSET_MINUTES)
@@ -123,7 +123,7 @@ const spots: ObjectSchema<Spot> = object({
   clarity,
   cover: string().oneOf(COVERS).defined(),
   notes: string().max(SPOT_LIMITS.maxNotesLength).defined(),
-  createdAt: TIME_SCHEMA,
+  createdAt: timeSchema,
 }).exact();
 
 const tackleItems: ObjectSchema<TackleItem> = object({
@@ -133,12 +133,12 @@ const tackleItems: ObjectSchema<TackleItem> = object({
   lureTypeId,
   color: name,
   quantity: finiteNumber.integer().min(0),
-  addedAt: TIME_SCHEMA,
+  addedAt: timeSchema,
 }).exact();
 
 const drafts: ObjectSchema<CatchDraft> = object({
   id,
-  updatedAt: TIME_SCHEMA,
+  updatedAt: timeSchema,
   values: object({
     ...copiedFields,
     units: string().oneOf(UNIT_SYSTEMS).defined(),
@@ -148,9 +148,9 @@ const drafts: ObjectSchema<CatchDraft> = object({
     waterTemp: name,
     depth: name,
     isLengthEstimated: flag,
-    caughtAt: TIME_SCHEMA.nullable(),
+    caughtAt: timeSchema.nullable(),
     position,
-    deviceFix: object({ position: position.nonNullable(), time: TIME_SCHEMA })
+    deviceFix: object({ position: position.nonNullable(), time: timeSchema })
       .exact()
       .nullable()
       .defined(),
@@ -162,11 +162,9 @@ const drafts: ObjectSchema<CatchDraft> = object({
 const identifications: ObjectSchema<BackupRecordTypes['identifications']> = object({
   id,
   mode: string().oneOf(IDENTIFICATION_MODES).defined(),
-  photo: object({ photoKey, takenAt: TIME_SCHEMA.nullable(), timeZone, position })
-    .exact()
-    .defined(),
+  photo: object({ photoKey, takenAt: timeSchema.nullable(), timeZone, position }).exact().defined(),
   anglerPosition: position,
-  createdAt: TIME_SCHEMA,
+  createdAt: timeSchema,
 });
 
 const SCHEMAS = { catches, spots, tackleItems, drafts, identifications };

@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import type { Catch } from '../../catches';
 import { getSpeciesKey } from '../../log/speciesRecords';
 import { MINUTE_MS } from '../../time';
@@ -27,7 +28,7 @@ export function findNewCatches(
 }
 
 export function countFish(rowCatches: readonly RowCatch[]): number {
-  return rowCatches.reduce((sum, { quantity }) => sum + quantity, 0);
+  return sumBy(rowCatches, ({ quantity }) => quantity);
 }
 
 /** Repeats each row by its quantity, and numbers the fish that share a row id. */

@@ -1,4 +1,5 @@
 import { getCatchPosition, type Catch } from '../../catches';
+import { addToGroup, groupBy } from '../../groups';
 import { calculateDistanceKm } from '../../position';
 import { DEFAULT_SPOT_DETAILS, type Spot } from '../../spots';
 import { toCatchLure, type TackleItem } from '../../tackle';
@@ -21,8 +22,8 @@ export function linkRecords(
   saved: { spots: readonly Spot[]; tackleItems: readonly TackleItem[] },
   { ownerId, time, createId }: ImportContext,
 ): LinkedRecords {
-  const spotsByName = groupByName(saved.spots);
-  const tackleItemsByName = groupByName(saved.tackleItems);
+  const spotsByName = groupBy(saved.spots, getNameKey);
+  const tackleItemsByName = groupBy(saved.tackleItems, getNameKey);
 
   const spots: Spot[] = [];
   for (const rowCatch of rowCatches) {
@@ -38,7 +39,7 @@ export function linkRecords(
       updatedAt: time,
     };
     spots.push(spot);
-    addToGroup(spotsByName, spot);
+    addToGroup(spotsByName, getNameKey(spot), spot);
   }
 
   const unplacedSpotNames = new Set<string>();
@@ -55,15 +56,8 @@ export function linkRecords(
   return { catches, spots, unplacedSpotNames: [...unplacedSpotNames] };
 }
 
-function addToGroup<T extends { name: string }>(groups: Map<string, T[]>, record: T): void {
-  const key = record.name.toLowerCase();
-  groups.set(key, [...(groups.get(key) ?? []), record]);
-}
-
-function groupByName<T extends { name: string }>(records: readonly T[]): Map<string, T[]> {
-  const groups = new Map<string, T[]>();
-  for (const record of records) addToGroup(groups, record);
-  return groups;
+function getNameKey({ name }: { name: string }): string {
+  return name.toLowerCase();
 }
 
 function findSpot(
@@ -84,7 +78,7 @@ function findTackleItem(
   if (!lure) return undefined;
   const color = lure.color.toLowerCase();
   const items = itemsByName
-    .get(lure.name.toLowerCase())
+    .get(getNameKey(lure))
     ?.filter((item) => color === '' || item.color.toLowerCase() === color);
   return items?.length === 1 ? items[0] : undefined;
 }

@@ -1,6 +1,6 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
 
-import { deleteDocuments } from './deleteDocuments';
+import { deleteDocuments } from '../deletion/deleteDocuments';
 import { recountReactions } from './reactions';
 
 async function deleteAndRecountReactions(reactionsQuery: Query): Promise<void> {

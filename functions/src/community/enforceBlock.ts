@@ -1,6 +1,6 @@
 import type { Firestore, Timestamp } from 'firebase-admin/firestore';
 
-import { deleteDocuments } from './deleteDocuments';
+import { deleteDocuments } from '../deletion/deleteDocuments';
 
 export interface Block {
   blockerId: string;

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { deleteDocuments } from './deleteDocuments';
+import { deleteDocuments } from '../deletion/deleteDocuments';
 
 /** Sets likeCount and commentCount by counting documents, so a repeated event changes nothing. */
 export async function recountReactions(firestore: Firestore, postId: string): Promise<void> {

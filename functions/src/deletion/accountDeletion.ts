@@ -5,8 +5,8 @@ import * as logger from 'firebase-functions/logger';
 import { isRecentSignIn } from '../../../domain/signIn';
 import { HOUR_MS } from '../../../domain/time';
 import { deleteCommunityRecords } from '../community/deleteCommunityRecords';
-import { deleteDocuments } from '../community/deleteDocuments';
-import { createAccountError } from '../signIn/createAccountError';
+import { createAccountError } from '../requests/createAccountError';
+import { deleteDocuments } from './deleteDocuments';
 
 /** Another phone's ID token can write for an hour after the Auth user is deleted. */
 const FINAL_PURGE_DELAY_MS = 2 * HOUR_MS;

@@ -13,7 +13,7 @@ const RANGE_BYTES = 64 * 1024;
 const MAX_CACHED_RANGE_COUNT = 256;
 const MAX_OPEN_FILE_COUNT = 256;
 
-const LATEST_RUN_SCHEMA = object({
+const latestRunSchema = object({
   completed: boolean().required().isTrue(),
   reference_time: date().required(),
   valid_times: array(date().required()).required().min(1),
@@ -45,7 +45,7 @@ export function createOpenMeteoModelSource(baseUrl: string): ModelSource {
   return {
     async fetchLatestRun(modelId: ModelId): Promise<ModelRun> {
       const response = await fetchSource(`${baseUrl}/${DOMAINS[modelId]}/latest.json`);
-      const run = await LATEST_RUN_SCHEMA.validate(await response.json());
+      const run = await latestRunSchema.validate(await response.json());
       return {
         runTime: run.reference_time.getTime(),
         lastValidTime: Math.max(...run.valid_times.map((time) => time.getTime())),

@@ -1,8 +1,7 @@
 import type { ModelId } from '../../../domain/forecast/frames';
 import { convertRainRateToReflectivity, type ForecastLayer } from '../../../domain/forecast/layers';
+import { KPH_PER_METER_PER_SECOND } from '../../../domain/units';
 import type { Variable } from './sources';
-
-const KPH_PER_METER_PER_SECOND = 3.6;
 
 export const STEP_HOURS: Record<ModelId, number> = { us: 1, global: 3 };
 

@@ -1,7 +1,7 @@
 import { HttpsError } from 'firebase-functions/v2/https';
 
-export const MAX_IMAGE_BYTE_COUNT = 10_000_000;
-export const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
+const MAX_IMAGE_BYTE_COUNT = 10_000_000;
+const MAX_IMAGE_PIXEL_COUNT = 50_000_000;
 
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 

@@ -11,7 +11,7 @@ import { searchPlaces } from './searchPlaces';
 
 const MAX_REQUESTS_PER_MINUTE = 300;
 
-const REQUEST_SCHEMA = object({
+const requestSchema = object({
   query: string().min(PLACE_QUERY_MIN_LENGTH).max(PLACE_QUERY_MAX_LENGTH).nullable().defined(),
   origin: object({
     lat: number().required().min(-90).max(90),
@@ -32,7 +32,7 @@ export function createPlaceFunctions({ placeDataPath }: PlaceDependencies): {
   let index: PlaceIndex | undefined;
 
   const handler = createPublicHandler(MAX_REQUESTS_PER_MINUTE, async (request, response) => {
-    const { query, origin } = parseRequest(REQUEST_SCHEMA, request.body);
+    const { query, origin } = parseRequest(requestSchema, request.body);
     index ??= createPlaceIndex(readPlaceTable(placeDataPath));
     if (query !== null) response.json(searchPlaces(index, query, origin));
     else response.json(origin ? findNearbyPlaces(index.table, origin) : []);

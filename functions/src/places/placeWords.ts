@@ -1,3 +1,5 @@
+import { removeAccents } from '../../../domain/removeAccents';
+
 /** Letters that Unicode does not decompose into a base letter and an accent. */
 const BASE_LETTERS: Record<string, string> = {
   æ: 'ae',
@@ -29,10 +31,8 @@ const GENERIC_WORDS = new Set(['bay', 'lac', 'lake', 'pond', 'reservoir', 'river
 
 /** Splits text into lower-case words without accents or punctuation. */
 export function splitWords(text: string): string[] {
-  const plainText = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f'’‘ʻ]/g, '')
+  const plainText = removeAccents(text.toLowerCase())
+    .replace(/['’‘ʻ]/g, '')
     .replace(/[æđðıłøœßþ]/g, (letter) => BASE_LETTERS[letter] ?? letter);
   return plainText.match(/[\p{L}\p{N}]+/gu) ?? [];
 }

@@ -9,8 +9,8 @@ import {
 } from '../../../domain/signIn';
 import { DAY_MS, HOUR_MS } from '../../../domain/time';
 import { enforceRateLimit } from '../rateLimits/enforceRateLimit';
+import { createAccountError } from '../requests/createAccountError';
 import { createCodeStore } from './codeStore';
-import { createAccountError } from './createAccountError';
 import type { Mail } from './mailer';
 import { reclaimAccount } from './reclaimAccount';
 import { requireSameAccount, type SignInCaller } from './signInCaller';

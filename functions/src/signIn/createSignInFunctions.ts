@@ -6,10 +6,10 @@ import { object, string } from 'yup';
 
 import { CODE_CHANNELS, type CodeRecipient } from '../../../domain/signIn';
 import { addressSchemas, codeSchema } from '../../../domain/signInSchemas';
+import { createAccountError } from '../requests/createAccountError';
 import { parseRequest } from '../requests/parseRequest';
 import { requireUid } from '../requests/requireUid';
 import { sendSignInCode, verifySignInCode } from './codeSignIn';
-import { createAccountError } from './createAccountError';
 import {
   finishPasskeyRegistration,
   finishPasskeySignIn,

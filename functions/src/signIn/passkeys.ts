@@ -12,7 +12,7 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { SignInGrant } from '../../../domain/signIn';
 import { HOUR_MS } from '../../../domain/time';
 import { enforceRateLimit } from '../rateLimits/enforceRateLimit';
-import { createAccountError } from './createAccountError';
+import { createAccountError } from '../requests/createAccountError';
 import { consumeChallenge, saveChallenge } from './passkeyChallenges';
 import { requireSameAccount, type SignInCaller } from './signInCaller';
 import type { PasskeySettings } from './signInSettings';

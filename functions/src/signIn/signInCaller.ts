@@ -1,7 +1,7 @@
 import type { CallableRequest } from 'firebase-functions/v2/https';
 
+import { createAccountError } from '../requests/createAccountError';
 import { getCallerAddress } from '../requests/getCallerAddress';
-import { createAccountError } from './createAccountError';
 
 export interface SignInCaller {
   /** Null for a guest. A signed-in caller is confirming their identity. */

@@ -1,5 +1,6 @@
 import * as logger from 'firebase-functions/logger';
 
+import { splitIntoBatches } from '../../../domain/batches';
 import type { LoadVerifier, StoreSubscription } from './receiptVerifier';
 import { saveSubscription, type SubscriptionRecord } from './subscriptionRecords';
 import type { SubscriptionDependencies } from './verifyReceipt';
@@ -40,15 +41,13 @@ export async function recheckSubscriptions(
     .where('recheckAt', '<=', time)
     .limit(MAX_RECORDS_PER_RUN)
     .get();
-  for (let index = 0; index < docs.length; index += CONCURRENCY) {
+  for (const batch of splitIntoBatches(docs, CONCURRENCY)) {
     await Promise.all(
-      docs
-        .slice(index, index + CONCURRENCY)
-        .map((document) =>
-          recheckSubscription(dependencies, document.data() as SubscriptionRecord, time).catch(
-            (error: unknown) => logger.error(`Recheck of ${document.ref.path} failed.`, error),
-          ),
+      batch.map((document) =>
+        recheckSubscription(dependencies, document.data() as SubscriptionRecord, time).catch(
+          (error: unknown) => logger.error(`Recheck of ${document.ref.path} failed.`, error),
         ),
+      ),
     );
   }
 }

@@ -9,7 +9,7 @@ import {
   type StoreName,
   type SubscriptionStatus,
 } from '../../../domain/subscription';
-import { createAccountError } from '../signIn/createAccountError';
+import { createAccountError } from '../requests/createAccountError';
 
 /** A document of subscriptions/, which binds one store subscription to one account. */
 export interface SubscriptionRecord extends SubscriptionStatus {

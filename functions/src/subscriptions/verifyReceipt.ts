@@ -3,7 +3,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 import { getStateAt, type Receipt, type ReceiptVerdict } from '../../../domain/subscription';
 import { HOUR_MS } from '../../../domain/time';
 import { enforceRateLimit } from '../rateLimits/enforceRateLimit';
-import { createAccountError } from '../signIn/createAccountError';
+import { createAccountError } from '../requests/createAccountError';
 import { findTokenOwner } from './accountTokens';
 import type { LoadVerifier } from './receiptVerifier';
 import { createOtherAccountError, saveSubscription } from './subscriptionRecords';

@@ -2,8 +2,8 @@ import { createMemoryStorage } from '../../dev/fakes/createMemoryStorage';
 import { createSampleRecords } from '../../dev/seed/createSampleRecords';
 import { createStorageEntries } from '../../dev/seed/createStorageEntries';
 import { GUEST_ID } from '../../domain/records';
-import { deleteSpot, finishSpotDeletions } from '../../services/storage/deleteSpot';
 import { createOwnerStores } from '../../store/createStores';
+import { deleteSpot, finishSpotDeletions } from './deleteSpot';
 
 const records = createSampleRecords();
 const [deletedSpot, ...otherSpots] = records.spots;

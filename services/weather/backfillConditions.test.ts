@@ -4,11 +4,11 @@ import { createCatch } from '../../domain/catches';
 import { UNKNOWN_CONDITIONS } from '../../domain/conditions';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
 import { findWeatherHour } from '../../domain/weather/weatherReport';
-import { backfillFromCache, backfillFromNetwork } from '../../services/weather/backfillConditions';
 import { createOwnerStores } from '../../store/createStores';
-import { buildReport, JUNE_MIDDAY, MINNEAPOLIS } from '../support/weatherFactories';
+import { buildReport, JUNE_MIDDAY, MINNEAPOLIS } from '../../tests/support/weatherFactories';
+import { backfillFromCache, backfillFromNetwork } from './backfillConditions';
 
-vi.mock('../../services/reportError');
+vi.mock('../reportError');
 
 const MIAMI = { lat: 25.76, lon: -80.19 };
 let catches;
