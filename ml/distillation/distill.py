@@ -17,7 +17,7 @@ from batches import generate_batches
 from student import EMBEDDING_SIZE, Student, compile_stem, export_onnx, load_keras_weights
 
 COMPONENT_COUNT = 384
-LABEL_LOSS_WEIGHT = 0.08
+LABEL_LOSS_WEIGHT = 0.12
 SALIENCY_LOSS_WEIGHT = 0.15
 PEAK_LEARNING_RATE = 2e-3
 WARMUP_STEP_COUNT = 40

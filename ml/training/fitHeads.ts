@@ -1,3 +1,4 @@
+import type { Classifier } from '../../functions/src/recognition/classifier';
 import { NO_SUBJECT_LABEL } from '../../functions/src/recognition/labels';
 import type { Heads } from '../../functions/src/recognition/model';
 import { trainColorHead } from '../color/trainColorHead';
@@ -15,33 +16,38 @@ const CALIBRATION_SPLITS: Record<EncoderName, Example['split'][]> = {
   compact: ['validation'],
 };
 
-export async function fitHeads(
+export async function fitHeads(trainingSet: TrainingSet, encoderName: EncoderName): Promise<Heads> {
+  return {
+    species: await trainSpeciesHead(trainingSet, encoderName),
+    lures: await trainLureHead(trainingSet, encoderName),
+    products: await buildProductIndex(trainingSet.lure),
+    length: await trainLengthHead(trainingSet.fish),
+    color: await trainColorHead(trainingSet.lure),
+  };
+}
+
+function trainSpeciesHead(
   { fish, lure }: TrainingSet,
   encoderName: EncoderName,
-): Promise<Heads> {
-  const calibrationSplits = CALIBRATION_SPLITS[encoderName];
+): Promise<Classifier> {
+  return trainClassifier([...fish, ...sampleNegatives(lure, 30)], {
+    penalty: 0.6,
+    minPrecision: 0.91,
+    getGroupKey: ({ source }) => source,
+    calibrationSplits: CALIBRATION_SPLITS[encoderName],
+  });
+}
+
+function trainLureHead({ fish, lure }: TrainingSet, encoderName: EncoderName): Promise<Classifier> {
   const withoutFish = fish.filter(({ label }) => label === NO_SUBJECT_LABEL);
   const withFish = fish.filter(({ label }) => label !== NO_SUBJECT_LABEL);
-  return {
-    species: await trainClassifier([...fish, ...sampleNegatives(lure, 30)], {
-      penalty: 0.6,
-      minPrecision: 0.91,
-      getGroupKey: ({ source }) => source,
-      calibrationSplits,
-    }),
-    lures: await trainClassifier(
-      [...lure, ...sampleNegatives(withoutFish, 3), ...sampleNegatives(withFish, 30)],
-      {
-        penalty: 0.4,
-        minPrecision: 0.88,
-        getGroupKey: getProductKey,
-        calibrationSplits,
-      },
-    ),
-    products: await buildProductIndex(lure),
-    length: await trainLengthHead(fish),
-    color: await trainColorHead(lure),
-  };
+  const negatives = [...sampleNegatives(withoutFish, 3), ...sampleNegatives(withFish, 30)];
+  return trainClassifier([...lure, ...negatives], {
+    penalty: 0.7,
+    minPrecision: 0.9,
+    getGroupKey: getProductKey,
+    calibrationSplits: CALIBRATION_SPLITS[encoderName],
+  });
 }
 
 /** Relabels every `interval`-th example as NO_SUBJECT_LABEL, from one source. */

@@ -1,7 +1,6 @@
 import type { Identification, IdentificationMode } from '../../../domain/recognition';
-import { extractFeatures } from './extractFeatures';
+import { identifyImage } from './identifyImage';
 import { decodeImage } from './image';
-import { interpretFeatures } from './interpretFeatures';
 import { assertEncoderExists, loadModel, type Model } from './model';
 
 export interface Recognizer {
@@ -20,7 +19,7 @@ export function createRecognizer(modelDirectory: string): Recognizer {
     async identify(mode, imageBytes) {
       modelPromise ??= loadModel(modelDirectory);
       const [model, image] = await Promise.all([modelPromise, decodeImage(imageBytes)]);
-      return interpretFeatures(model, mode, image, await extractFeatures(model.encoder, image));
+      return identifyImage(model, mode, image);
     },
   };
 }

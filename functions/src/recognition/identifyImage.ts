@@ -6,13 +6,13 @@ import type {
 } from '../../../domain/recognition';
 import { classifyEmbedding } from './classifier';
 import { classifyColor } from './color/classifyColor';
-import type { PhotoFeatures } from './extractFeatures';
+import { extractFeatures, refineEmbedding } from './extractFeatures';
 import type { RgbImage } from './image';
 import { isCandidateLabel, NO_SUBJECT_LABEL } from './labels';
 import { estimateLength } from './length/estimateLength';
 import { LURE_FAMILIES } from './lureFamilies';
 import { measureSharpness } from './measureSharpness';
-import type { Heads } from './model';
+import type { Model } from './model';
 import { findSimilarProducts } from './productIndex';
 import { renderWholeView } from './views';
 
@@ -20,23 +20,20 @@ const CANDIDATE_COUNT = 3;
 /** About 0.5% of the training photos score lower. */
 const MIN_SHARPNESS = 0.018;
 
-/** Applies `heads` to the `features` of `image`. */
-export async function interpretFeatures(
-  heads: Heads,
+export async function identifyImage(
+  model: Model,
   mode: IdentificationMode,
   image: RgbImage,
-  features: PhotoFeatures,
 ): Promise<Identification> {
-  const ranking = classifyEmbedding(
-    mode === 'fish' ? heads.species : heads.lures,
-    features.embedding,
-  );
+  const features = await extractFeatures(model.encoder, image);
+  const embedding = await refineEmbedding(model.encoder, image, features);
+  const ranking = classifyEmbedding(mode === 'fish' ? model.species : model.lures, embedding);
   const candidates = ranking.filter(({ id }) => isCandidateLabel(id)).slice(0, CANDIDATE_COUNT);
   const issue = await findIssue(image, ranking);
   if (mode === 'fish') {
     const length = issue
       ? null
-      : estimateLength(heads.length, features.embedding, candidates[0]!.id);
+      : estimateLength(model.length, features.embedding, candidates[0]!.id);
     return { mode, candidates, issue, length };
   }
   return {
@@ -47,8 +44,8 @@ export async function interpretFeatures(
     })),
     issue,
     colorPatternId:
-      issue === 'noSubject' ? null : await classifyColor(heads.color, image, features),
-    similarProducts: issue ? [] : findSimilarProducts(heads.products, features.embedding),
+      issue === 'noSubject' ? null : await classifyColor(model.color, image, features),
+    similarProducts: issue ? [] : findSimilarProducts(model.products, embedding),
   };
 }
 
