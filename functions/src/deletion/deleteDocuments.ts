@@ -1,14 +1,11 @@
 import type { Query } from 'firebase-admin/firestore';
 
-const BATCH_SIZE = 400;
+const PAGE_SIZE = 100;
 
-/** Deletes every document that matches query, a batch at a time. Subcollections are kept. */
+/** Deletes every document that matches query. Subcollections are kept. */
 export async function deleteDocuments(query: Query): Promise<void> {
-  const { docs } = await query.select().limit(BATCH_SIZE).get();
-  if (docs.length === 0) return;
-
-  const batch = query.firestore.batch();
-  for (const { ref } of docs) batch.delete(ref);
-  await batch.commit();
-  if (docs.length === BATCH_SIZE) await deleteDocuments(query);
+  const { docs } = await query.select().limit(PAGE_SIZE).get();
+  // Not a write batch: the deleted documents count toward its 10 MiB, which 21 photos can exceed.
+  await Promise.all(docs.map(({ ref }) => ref.delete()));
+  if (docs.length === PAGE_SIZE) await deleteDocuments(query);
 }

@@ -1,6 +1,8 @@
 import type { Firestore } from 'firebase-admin/firestore';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/v2/scheduler';
 
+import { deleteDocuments } from '../deletion/deleteDocuments';
+
 /** Deletes the short-lived documents that expired before time. */
 export async function deleteExpiredDocuments(firestore: Firestore, time: number): Promise<void> {
   const queries = [
@@ -9,11 +11,7 @@ export async function deleteExpiredDocuments(firestore: Firestore, time: number)
     firestore.collection('signInCodes').where('expiresAt', '<', time),
     firestore.collection('passkeyChallenges').where('expiresAt', '<', time),
   ];
-  const writer = firestore.bulkWriter();
-  for (const query of queries) {
-    for (const { ref } of (await query.select().get()).docs) void writer.delete(ref);
-  }
-  await writer.close();
+  await Promise.all(queries.map(deleteDocuments));
 }
 
 export function createExpiryFunctions({ firestore }: { firestore: Firestore }): {
