@@ -25,6 +25,14 @@ test('a species outside the list is counted', () => {
   ).toBe(2);
 });
 
+test('typed species names that differ only in case are one species', () => {
+  const summary = summarizeCatches(
+    { customSpeciesName: 'Mooneye' },
+    { customSpeciesName: 'mooneye' },
+  );
+  expect(summary.speciesCount).toBe(1);
+});
+
 test('catches without details give no figures', () => {
   expect(summarizeCatches({})).toEqual({
     speciesCount: 0,

@@ -1,6 +1,7 @@
 import type { Catch, CatchLure } from './catches';
 import { groupBy } from './groups';
 import { countCatchesBy } from './log/catchGroups';
+import { getSpeciesKey } from './log/speciesRecords';
 
 export interface SpotSummary {
   speciesCount: number;
@@ -16,10 +17,7 @@ export function groupCatchesBySpot(catches: readonly Catch[]): ReadonlyMap<strin
 
 /** Summarises one spot's catches, given newest first. A tie goes to the most recent. */
 export function summarizeSpot(catches: readonly Catch[]): SpotSummary {
-  const speciesGroups = countCatchesBy(
-    catches,
-    (record) => record.speciesId ?? record.customSpeciesName,
-  );
+  const speciesGroups = countCatchesBy(catches, getSpeciesKey);
   const [lureGroup] = countCatchesBy(catches, ({ lure }) => lure && `${lure.name}\n${lure.color}`);
   const lure = lureGroup?.example.lure;
   const longestLengthCm = catches.reduce((max, { lengthCm }) => Math.max(max, lengthCm ?? 0), 0);

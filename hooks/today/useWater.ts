@@ -1,5 +1,5 @@
 import type { WaterDescription } from '../../domain/currentPlace';
-import type { Spot } from '../../domain/spots';
+import { editSpot, type Spot } from '../../domain/spots';
 import { useStores } from '../useStores';
 import { useWriteFeedback } from '../useWriteFeedback';
 import { usePlaceSelection } from './usePlaceSelection';
@@ -20,7 +20,7 @@ export function useChangeWater(): (change: WaterChange) => void {
   const confirmWrite = useWriteFeedback();
   return (change) => {
     const write = spot
-      ? spots.update(spot.id, (current) => ({ ...current, ...change, updatedAt: Date.now() }))
+      ? spots.update(spot.id, (current) => editSpot(current, change, Date.now()))
       : placeSelection.update(change);
     void confirmWrite(write);
   };
