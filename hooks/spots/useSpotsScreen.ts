@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 
 import { createRegion, fitRegion } from '../../domain/mapRegion';
@@ -79,6 +79,18 @@ export function useSpotsScreen(): SpotsScreenState {
   // A sheet is drawn above every screen, so it closes when one of its links leaves this screen.
   const endTask = useCallback(() => startTask('browse'), [startTask]);
   useFocusEffect(useCallback(() => endTask, [endTask]));
+
+  // A link can name a spot. The parameter is cleared, so that its sheet opens only once.
+  const { spotId: linkedSpotId } = useLocalSearchParams<{ spotId?: string }>();
+  const navigation = useNavigation<{ setParams(params: { spotId: string }): void }>();
+  useFocusEffect(
+    useCallback(() => {
+      if (!linkedSpotId) return;
+      setSelectedSpotId(linkedSpotId);
+      startTask('inspect');
+      navigation.setParams({ spotId: '' });
+    }, [linkedSpotId, startTask, navigation]),
+  );
 
   function showPosition(position: Position, spanKm: number): void {
     setView('map');

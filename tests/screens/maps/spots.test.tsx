@@ -28,6 +28,12 @@ function waitForStoredSpot(services, expected) {
   return waitFor(() => expect(readStoredRecords(services, 'spots')).toMatchObject([expected]));
 }
 
+test('a link that names a spot opens its sheet', async () => {
+  await renderApp(`/spots?spotId=${spot.id}`, createMapServices({ records: { spots } }));
+
+  expect(await screen.findByRole('heading', { name: spot.name })).toBeOnTheScreen();
+});
+
 test('a long press creates a spot at that position while offline', async () => {
   const services = await openSpots({ isOnline: false });
 
