@@ -11,7 +11,7 @@ import {
   drawStroke,
   prefixSvgIds,
 } from '../../domain/illustrations/svg';
-import { SceneCard } from './SceneCard';
+import { SceneCard } from '../illustrations/SceneCard';
 
 const WIDTH = 360;
 

@@ -49,6 +49,7 @@ export function ExtraFields({ form }: { form: CatchFormState }): ReactElement {
       </Field>
       <TextField
         multiline
+        scrollEnabled={false}
         label={t('form.notes')}
         placeholder={t('form.notesPlaceholder')}
         maxLength={CATCH_LIMITS.maxNotesLength}

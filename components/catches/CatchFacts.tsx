@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { findSpecies } from '../../data/species';
 import { getCatchDayNumber, type Catch } from '../../domain/catches';
 import { hasTimeOfDay } from '../../domain/transfer/unknownTime';
+import { openSpecies } from '../../hooks/log/navigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSpots } from '../../hooks/useRecords';
 import { ColoredLure } from '../lures/ColoredLure';
@@ -53,7 +54,7 @@ export function CatchFacts({ record }: { record: Catch }): ReactElement {
           icon="fish"
           title={t('detail.aboutSpecies')}
           subtitle={species.scientificName}
-          onPress={() => router.push(`/species/${species.id}`)}
+          onPress={() => openSpecies(species.id)}
         />
       )}
     </Card>

@@ -1,5 +1,4 @@
 import { Image } from 'expo-image';
-import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,6 +7,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import type { Catch } from '../../domain/catches';
 import { hasTimeOfDay } from '../../domain/transfer/unknownTime';
 import { useCatchImage } from '../../hooks/catches/useCatchImage';
+import { openCatch } from '../../hooks/log/navigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useHasPainted } from '../../hooks/useHasPainted';
 import { useSpots } from '../../hooks/useRecords';
@@ -47,11 +47,7 @@ export const CatchRow = memo(function CatchRow({
   ];
 
   return (
-    <Card
-      isFlush
-      style={styles.row}
-      onPress={onPress ?? (() => router.push(`/catch/${record.id}`))}
-    >
+    <Card isFlush style={styles.row} onPress={onPress ?? (() => openCatch(record.id))}>
       <View aria-hidden style={styles.thumbnail}>
         {image && <Image source={image} recyclingKey={record.id} style={StyleSheet.absoluteFill} />}
         {!image && hasPainted && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, rarityColors } from '../../constants/theme';
 import { SPECIES } from '../../data/species';
+import { sumBy } from '../../domain/arithmetic';
 import type { Tier } from '../../domain/log/collection';
 import { openNewCatch } from '../../hooks/log/navigation';
 import { Button } from '../ui/Button';
@@ -25,7 +26,7 @@ export function CollectionSummary({
   isLogEmpty,
 }: CollectionSummaryProps): ReactElement {
   const { t } = useTranslation('log');
-  const totalCaughtCount = tiers.reduce((total, { caughtCount }) => total + caughtCount, 0);
+  const totalCaughtCount = sumBy(tiers, ({ caughtCount }) => caughtCount);
   return (
     <Card gradient="water">
       <Text role="heading" variant="overline" color="primary">

@@ -9,7 +9,7 @@ import {
   drawPath,
   drawStroke,
 } from '../../domain/illustrations/svg';
-import { SceneCard } from '../account/SceneCard';
+import { SceneCard } from '../illustrations/SceneCard';
 
 const WIDTH = 360;
 const HEIGHT = 220;

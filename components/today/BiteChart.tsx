@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { clampValue } from '../../domain/arithmetic';
 import type { BiteWindow } from '../../domain/scoring/bestWindow';
 import type { BiteHour } from '../../domain/scoring/biteOutlook';
 import { useOutlookFormatters } from '../../hooks/today/useOutlookFormatters';
@@ -48,7 +49,7 @@ export function BiteChart({
   const markedIndex = hours.indexOf(markedHour);
   const marker = points[markedIndex] ?? [0, 0];
   const markerLabelPosition = {
-    left: Math.min(Math.max(marker[0] - MARKER_LABEL_SIZE / 2, 0), width - MARKER_LABEL_SIZE),
+    left: clampValue(marker[0] - MARKER_LABEL_SIZE / 2, 0, width - MARKER_LABEL_SIZE),
     top: marker[1] - spacing.xl,
   };
 

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { BiteHour } from '../../domain/scoring/biteOutlook';
-import { useIsNarrowScreen } from '../../hooks/today/useIsNarrowScreen';
 import { useOutlookFormatters } from '../../hooks/today/useOutlookFormatters';
 import { useHasPainted } from '../../hooks/useHasPainted';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';

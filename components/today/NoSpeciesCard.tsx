@@ -1,7 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openNewCatch } from '../../hooks/log/navigation';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -17,7 +17,7 @@ export function NoSpeciesCard(): ReactElement {
         action={{
           label: t('picks.logCatch'),
           icon: 'plus',
-          onPress: () => router.push('/catch/new'),
+          onPress: openNewCatch,
         }}
       />
     </Card>

@@ -1,10 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { colors, tones, type Tone } from '../../constants/theme';
 import { buildScoreBreakdown, type TermBreakdown } from '../../domain/scoring/scoreBreakdown';
 import type { ScoreTerm, ScoringConditions, SpeciesPick } from '../../domain/scoring/speciesScore';
+import { openSpecies } from '../../hooks/log/navigation';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { Button } from '../ui/Button';
@@ -89,7 +89,7 @@ export function ScoreSheet({
 
   function openProfile(): void {
     onClose();
-    router.push(`/species/${species.id}`);
+    openSpecies(species.id);
   }
 
   return (

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { summarizePick } from '../../domain/scoring/scoreBreakdown';
 import type { ScoringConditions, SpeciesPick } from '../../domain/scoring/speciesScore';
-import { useIsNarrowScreen } from '../../hooks/today/useIsNarrowScreen';
+import { openSpecies } from '../../hooks/log/navigation';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
 import { Column, Row } from '../ui/Layout';
 import { Text } from '../ui/Text';
@@ -29,7 +29,7 @@ export function SpeciesPickRow({
   const { species, score } = pick;
   return (
     <Row gap="xxs">
-      <Touchable style={styles.species} onPress={() => router.push(`/species/${species.id}`)}>
+      <Touchable style={styles.species} onPress={() => openSpecies(species.id)}>
         <SpeciesIllustration speciesId={species.id} width={isNarrow ? 64 : 96} />
         <Column isFlexible>
           <Text variant="bodyStrong">{species.commonName}</Text>

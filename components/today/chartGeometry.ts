@@ -1,3 +1,4 @@
+import { clampValue } from '../../domain/arithmetic';
 import { formatPoint, type Point } from '../../domain/illustrations/geometry';
 
 /** The smallest score range that fills the chart, so that a flat day looks flat. */
@@ -27,5 +28,5 @@ export function traceScoreLine(points: readonly Point[], width: number): string 
 }
 
 export function findHourIndex(x: number, width: number, hourCount: number): number {
-  return Math.min(Math.max(Math.floor((x / width) * hourCount), 0), hourCount - 1);
+  return clampValue(Math.floor((x / width) * hourCount), 0, hourCount - 1);
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii } from '../../constants/theme';
+import { clampValue } from '../../domain/arithmetic';
 
 interface ProgressBarProps {
   /** From 0 to 1. */
@@ -16,7 +17,7 @@ export function ProgressBar({
   label,
   color = colors.primary,
 }: ProgressBarProps): ReactElement {
-  const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
+  const percent = Math.round(clampValue(fraction, 0, 1) * 100);
   return (
     <View
       role="progressbar"

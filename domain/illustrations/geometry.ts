@@ -1,3 +1,5 @@
+import { toRadians } from '../position';
+
 /** Builders of SVG path data. All of them use only the absolute commands M, L, Q, C and Z. */
 
 export type Point = readonly [x: number, y: number];
@@ -31,8 +33,8 @@ export function formatPoint(x: number, y: number): string {
 /** `pathData` must consist of absolute commands whose arguments are "x y" pairs. */
 export function transformPath(pathData: string, transform: Transform): string {
   const { x, y, rotation = 0, scale = 1, scaleY = scale } = transform;
-  const cosine = Math.cos((rotation * Math.PI) / 180);
-  const sine = Math.sin((rotation * Math.PI) / 180);
+  const cosine = Math.cos(toRadians(rotation));
+  const sine = Math.sin(toRadians(rotation));
   return pathData.replace(COORDINATE_PAIR, (_pair, pairX: string, pairY: string) => {
     const scaledX = Number(pairX) * scale;
     const scaledY = Number(pairY) * scaleY;

@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
@@ -8,6 +9,7 @@ import type { Browser, Page } from 'playwright-core';
 
 import { launchBrowser } from '../browser/launchBrowser';
 import { openPreview } from '../browser/openPreview';
+import { scaleText } from './scaleText';
 import type { Scene } from './scene';
 
 const SCENE_DIRECTORY = join(__dirname, 'scenes');
@@ -24,17 +26,6 @@ const { values: options, positionals: areas } = parseArgs({
     'check-accessibility': { type: 'boolean', default: false },
   },
 });
-
-/** Imitates the phone's text size setting, which react-native-web ignores. Icons do not scale. */
-function scaleText(scale: number): void {
-  const elements = [...document.querySelectorAll<HTMLElement>('[dir="auto"], input, textarea')];
-  for (const element of elements) {
-    const { fontFamily, fontSize, lineHeight } = getComputedStyle(element);
-    if (!fontFamily.includes('Inter')) continue;
-    element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-    element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-  }
-}
 
 async function checkAccessibility(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page })
@@ -71,16 +62,22 @@ async function captureScene(browser: Browser, scene: Scene): Promise<void> {
   await page.context().close();
 }
 
-async function captureScreenshots(): Promise<void> {
-  const fileNames =
-    areas.length > 0 ? areas.map((area) => `${area}.ts`) : await readdir(SCENE_DIRECTORY);
-  const browser = await launchBrowser();
-  for (const fileName of fileNames) {
+/** Takes scene files from the shared queue until it is empty. */
+async function captureAreas(browser: Browser, queue: string[]): Promise<void> {
+  for (let fileName = queue.shift(); fileName; fileName = queue.shift()) {
     const { createScenes } = await import(pathToFileURL(join(SCENE_DIRECTORY, fileName)).href);
     for (const scene of (await createScenes()) as Scene[]) {
       if (new RegExp(options.only).test(scene.name)) await captureScene(browser, scene);
     }
   }
+}
+
+async function captureScreenshots(): Promise<void> {
+  const fileNames =
+    areas.length > 0 ? areas.map((area) => `${area}.ts`) : await readdir(SCENE_DIRECTORY);
+  const browser = await launchBrowser();
+  const workerCount = Math.max(availableParallelism() - 1, 1);
+  await Promise.all(Array.from({ length: workerCount }, () => captureAreas(browser, fileNames)));
   await browser.close();
 }
 

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { DeviceServices } from '../types';
@@ -15,11 +14,12 @@ import { createNetworkMonitor } from './network';
 import { createPasskeyProvider } from './passkeys';
 import { photoFiles } from './photoFiles';
 import { pickPhoto } from './pickPhoto';
+import { storage } from './storage';
 import { createWidgetService } from './widget/createWidgetService';
 
 export function createDeviceServices(): DeviceServices {
   return {
-    storage: AsyncStorage,
+    storage,
     photoFiles,
     documents,
     network: createNetworkMonitor(),

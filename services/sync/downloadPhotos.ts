@@ -18,6 +18,10 @@ export async function downloadPhotos(context: SyncContext): Promise<void> {
     if (!response.ok)
       throw new Error(`Download of photoKey ${photoKey} returned ${response.status}`);
     const bytes = new Uint8Array(await response.arrayBuffer());
+    // On Android, arrayBuffer resolves with a partial body when the connection drops.
+    if (bytes.length < Number(response.headers.get('Content-Length'))) {
+      throw new Error(`Download of photoKey ${photoKey} ended after ${bytes.length} bytes`);
+    }
     throwIfAborted(context);
     await photoFiles.writeBytes(photoKey, bytes);
   }

@@ -5,11 +5,7 @@ export const BADGE_CANVAS_SIZE = 120;
 const CENTER = BADGE_CANVAS_SIZE / 2;
 
 /** Joins vertexCount vertices around the centre, at distances that cycle through radii. */
-export function tracePolygon(
-  vertexCount: number,
-  radii: readonly number[],
-  startTurns = 0,
-): string {
+function tracePolygon(vertexCount: number, radii: readonly number[], startTurns = 0): string {
   const points = Array.from({ length: vertexCount }, (_, index) => {
     const angle = 2 * Math.PI * (startTurns + index / vertexCount);
     const radius = radii[index % radii.length] ?? 0;

@@ -1,14 +1,9 @@
-import type { Page } from 'playwright-core';
-
 import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { renderPostPhoto } from '../../../dev/seed/renderPostPhoto';
 import { SAMPLE_PHOTO_KEY } from '../../../dev/seed/sampleIdentifications';
 import type { Catch } from '../../../domain/catches';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
-
-function pressButton(name: string | RegExp): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).click();
-}
 
 export async function createScenes(): Promise<Scene[]> {
   const records = createSampleRecords();
@@ -31,25 +26,25 @@ export async function createScenes(): Promise<Scene[]> {
       async act(page) {
         await page.getByLabel('Length').fill('0');
         await page.getByLabel('Weight').fill('-5');
-        await pressButton('Save catch')(page);
+        await pressButtons('Save catch')(page);
       },
       expectedText: 'Check the fields',
     },
-    { name: 'catch-form-lures', ...form, act: pressButton(/^Lure,/), expectedText: 'Mepps Aglia' },
+    { name: 'catch-form-lures', ...form, act: pressButtons(/^Lure,/), expectedText: 'Mepps Aglia' },
     {
       name: 'catch-form-no-lures',
       path: '/catch/new',
-      act: pressButton(/^Lure,/),
+      act: pressButtons(/^Lure,/),
       expectedText: 'tackle box is empty',
     },
-    { name: 'catch-form-spots', ...form, act: pressButton(/^Spot,/), expectedText: 'No spot' },
+    { name: 'catch-form-spots', ...form, act: pressButtons(/^Spot,/), expectedText: 'No spot' },
     {
       name: 'catch-saved',
       path: '/catch/new?speciesId=brook-trout',
       records,
       async act(page) {
         await page.getByLabel('Length').fill('12 1/2');
-        await pressButton('Save catch')(page);
+        await pressButtons('Save catch')(page);
       },
       expectedText: 'Catch saved',
     },

@@ -14,6 +14,7 @@ import {
   seedReactions,
 } from '../../../dev/seed/seedCommunity';
 import type { TestLogin } from '../../../dev/seed/testLogins';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const FIRESTORE_URL_PATTERN = `http://${LOOPBACK_HOST}:${PORTS.firestore}/**`;
@@ -48,12 +49,6 @@ async function seedScenes(): Promise<void> {
   await seedFollow(firestore, uid, 'seed-maya');
   await seedFollow(firestore, uid, 'seed-tou');
   await seedFollow(firestore, 'seed-ingrid', uid);
-}
-
-function pressButtons(...names: (string | RegExp)[]): Scene['act'] {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
-  };
 }
 
 function waitForPhoto(page: Page): Promise<void> {

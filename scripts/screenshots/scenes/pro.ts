@@ -1,11 +1,10 @@
-import type { Page } from 'playwright-core';
-
 import { LOOPBACK_HOST, PORTS } from '../../../dev/addresses';
 import { createFakeReceipt } from '../../../dev/fakes/fakeReceipts';
 import { FREE_LOGIN, PRO_LOGIN } from '../../../dev/seed/testLogins';
 import type { Profile } from '../../../domain/profile';
 import { DAY_MS } from '../../../domain/time';
 import type { BillingStatus } from '../../../services/billing';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const receipt = createFakeReceipt('scene', 0);
@@ -24,10 +23,6 @@ function changeServices(statement: string): Scene['prepareContext'] {
 
 function changeStatus(changes: Partial<BillingStatus>): Scene['prepareContext'] {
   return changeServices(`Object.assign(services.billing.status, ${JSON.stringify(changes)})`);
-}
-
-function pressButton(name: string): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('button', { name }).click();
 }
 
 const SCENES: Scene[] = [
@@ -58,10 +53,14 @@ const SCENES: Scene[] = [
   {
     name: 'purchase-cancelled',
     prepareContext: changeServices("services.billing.outcome = 'cancelled'"),
-    act: pressButton('Get Pro'),
+    act: pressButtons('Get Pro'),
     expectedText: 'You weren’t charged',
   },
-  { name: 'nothing-to-restore', act: pressButton('Restore purchase'), expectedText: 'didn’t find' },
+  {
+    name: 'nothing-to-restore',
+    act: pressButtons('Restore purchase'),
+    expectedText: 'didn’t find',
+  },
   {
     name: 'active',
     login: PRO_LOGIN,

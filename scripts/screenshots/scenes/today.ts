@@ -5,6 +5,7 @@ import { createSampleRecords, SAMPLE_POSITION } from '../../../dev/seed/createSa
 import { PRO_LOGIN } from '../../../dev/seed/testLogins';
 import { HOUR_MS } from '../../../domain/time';
 import type { WeatherHour } from '../../../domain/weather/weatherReport';
+import { pressButtons } from '../pressButtons';
 import type { Scene } from '../scene';
 
 const SUMMER_EVENING = Date.parse('2026-06-17T18:25:00-05:00');
@@ -38,12 +39,6 @@ function simulateWeatherFault(fault: 'offline' | 'down' | 'slow'): PrepareContex
             : Promise.reject(new Error('Simulated weather failure'));
       };
     }, fault);
-  };
-}
-
-function pressButtons(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
-  return async (page) => {
-    for (const name of names) await page.getByRole('button', { name }).first().click();
   };
 }
 

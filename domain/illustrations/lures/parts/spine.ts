@@ -1,3 +1,4 @@
+import { clampValue } from '../../../arithmetic';
 import { formatPoint, repeatPath, type Circle, type Point } from '../../geometry';
 
 /** Cross-sections along the centre line of a round body such as a worm, from nose to tail. */
@@ -8,7 +9,7 @@ const TANGENT_STEP = 0.001;
 
 /** Returns the Catmull-Rom interpolation of `spine` at `fraction`, clamped to the range 0 to 1. */
 function interpolateSpine(spine: Spine, fraction: number): Circle {
-  const position = Math.min(Math.max(fraction, 0), 1) * (spine.length - 1);
+  const position = clampValue(fraction, 0, 1) * (spine.length - 1);
   const index = Math.floor(position);
   const t = position - index;
   const start = spine[index] ?? spine[0];

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { SvgIllustration } from '../illustrations/SvgIllustration';
 import { Card } from '../ui/Card';
+import { SvgIllustration } from './SvgIllustration';
 
 interface SceneCardProps {
   svg: string;
