@@ -9,6 +9,17 @@ const WIDGET = {
   description: 'The bite score and conditions where you fish.',
 };
 
+/** By PostScript name, which is the name that iOS gives an embedded font. */
+const FONT_PATHS = {
+  'Inter-Regular': require.resolve('@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf'),
+  'Inter-SemiBold': require.resolve('@expo-google-fonts/inter/600SemiBold/Inter_600SemiBold.ttf'),
+  'Inter-Bold': require.resolve('@expo-google-fonts/inter/700Bold/Inter_700Bold.ttf'),
+};
+const ANDROID_FONTS = Object.entries(FONT_PATHS).map(([fontFamily, path]) => ({
+  fontFamily,
+  fontDefinitions: [{ path, weight: 400 }],
+}));
+
 /**
  * Returns the Expo configuration that the release and the development build share.
  *
@@ -53,6 +64,10 @@ module.exports = function createBaseConfig({
     },
     plugins: [
       ['expo-router', { sitemap: false }],
+      [
+        'expo-font',
+        { ios: { fonts: Object.values(FONT_PATHS) }, android: { fonts: ANDROID_FONTS } },
+      ],
       [
         'expo-splash-screen',
         {

@@ -54,6 +54,11 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  // These files run on Node, where no bundler has to inline environment variables.
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { 'expo/no-dynamic-env-var': 'off' },
+  },
   { files: TEST_FILES, languageOptions: { globals: globals.jest } },
 ]);

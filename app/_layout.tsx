@@ -10,7 +10,7 @@ import { CrashScreen } from '../components/root/CrashScreen';
 import { RootNavigator } from '../components/root/RootNavigator';
 import { SessionProvider } from '../components/root/SessionProvider';
 
-// Nothing renders until the fonts and the session load. RootNavigator then hides the splash screen,
+// Nothing renders until the session has loaded. RootNavigator then hides the splash screen,
 // and Expo Router hides it before it shows ErrorBoundary.
 void preventAutoHideAsync();
 

@@ -61,9 +61,9 @@ export const radii = { sm: 8, md: 14, panel: 20, full: 999 } as const;
 export const MIN_TOUCH_SIZE = 44;
 
 export const fonts = {
-  regular: 'Inter_400Regular',
-  semibold: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
+  regular: 'Inter-Regular',
+  semibold: 'Inter-SemiBold',
+  bold: 'Inter-Bold',
 } as const;
 
 const tabularNumerals: TextStyle = { fontFamily: fonts.bold, fontVariant: ['tabular-nums'] };

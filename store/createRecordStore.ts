@@ -60,9 +60,13 @@ export function createRecordStore<T extends StoredRecord>(
 
     // The unchanged records are already in order, which the sort takes advantage of.
     const changedIds = new Set([...savedRecords.map(({ id }) => id), ...removedIds]);
+    const hasOnlyAdditions = recordsById.size === previous.recordsById.size + changedIds.size;
+    const unchangedRecords = hasOnlyAdditions
+      ? previous.records
+      : previous.records.filter(({ id }) => !changedIds.has(id));
     const records = [...changedIds]
       .flatMap((id) => recordsById.get(id) ?? [])
-      .concat(previous.records.filter(({ id }) => !changedIds.has(id)))
+      .concat(unchangedRecords)
       .sort(kind.compare);
     setState({ records, recordsById });
   }

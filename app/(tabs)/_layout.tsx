@@ -2,7 +2,20 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 
 import { TabBar } from '../../components/root/TabBar';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
+
+/** The log is rendered in the background while the angler reads Today, so that it opens at once. */
+const LOG_PRELOAD_DELAY_MS = 1500;
 
 export default function TabLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />;
+  const isLogPreloaded = useHasElapsed(LOG_PRELOAD_DELAY_MS);
+  return (
+    <Tabs
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        lazy: route.name !== 'log' || !isLogPreloaded,
+      })}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  );
 }

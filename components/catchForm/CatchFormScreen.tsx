@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCatchForm, type CatchFormOptions } from '../../hooks/catches/useCatchForm';
@@ -34,7 +34,11 @@ export function CatchFormScreen(props: CatchFormScreenProps): ReactElement {
   return hasLoaded ? <CatchForm {...props} /> : <LoadingScreen title={props.title} />;
 }
 
-function CatchForm({ title, headerActions, ...options }: CatchFormScreenProps): ReactElement {
+const CatchForm = memo(function CatchForm({
+  title,
+  headerActions,
+  ...options
+}: CatchFormScreenProps): ReactElement {
   const { t } = useTranslation(['catches', 'common']);
   const { photoFiles } = useServices();
   const form = useCatchForm(options);
@@ -52,7 +56,6 @@ function CatchForm({ title, headerActions, ...options }: CatchFormScreenProps): 
       <Button
         icon="check"
         label={form.isEditing ? t('form.saveChanges') : t('form.save')}
-        isDisabled={form.isSaving}
         onPress={form.submitForm}
       />
     </>
@@ -88,4 +91,4 @@ function CatchForm({ title, headerActions, ...options }: CatchFormScreenProps): 
       />
     </Screen>
   );
-}
+});

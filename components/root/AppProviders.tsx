@@ -1,6 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -13,22 +10,16 @@ import { createI18n } from '../../locales/i18n';
 import { PaperThemeProvider } from './PaperThemeProvider';
 import { ToastProvider } from './ToastProvider';
 
-const FONT_FILES = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  ...MaterialCommunityIcons.font,
-};
-
 /** Provides what any screen needs to render, the crash screen included. It reads no storage. */
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   const [i18n] = useState(createI18n);
-  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  // Inter is embedded in the build. The icon font loads while the session is read.
+  useFonts(MaterialCommunityIcons.font);
   return (
     <GestureHandlerRootView style={styles.root}>
       <I18nextProvider i18n={i18n}>
         <PaperThemeProvider>
-          {(areFontsLoaded || fontError) && <ToastProvider>{children}</ToastProvider>}
+          <ToastProvider>{children}</ToastProvider>
         </PaperThemeProvider>
       </I18nextProvider>
     </GestureHandlerRootView>

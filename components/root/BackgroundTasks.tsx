@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { useProfileSync } from '../../hooks/account/useProfileSync';
 import { useReceiptSync } from '../../hooks/account/useReceiptSync';
@@ -8,6 +8,7 @@ import { useConditionsBackfill } from '../../hooks/today/useConditionsBackfill';
 import { useDevicePositionUpdates } from '../../hooks/today/useDevicePositionUpdates';
 import { useWidgetUpdates } from '../../hooks/today/useWidgetUpdates';
 import { useAccountObserver } from '../../hooks/useAccountObserver';
+import { useHasElapsed } from '../../hooks/useHasElapsed';
 import { useStorageCleanup } from '../../hooks/useStorageCleanup';
 import { useSync } from '../../hooks/useSync';
 import { NotificationBanner } from '../community/NotificationBanner';
@@ -17,12 +18,7 @@ const START_DELAY_MS = 400;
 
 /** Runs the work that belongs to no screen. */
 export function BackgroundTasks(): ReactElement | null {
-  const [hasStarted, setHasStarted] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasStarted(true), START_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return hasStarted ? <RunningTasks /> : null;
+  return useHasElapsed(START_DELAY_MS) ? <RunningTasks /> : null;
 }
 
 function RunningTasks(): ReactElement {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, MIN_TOUCH_SIZE, radii, spacing } from '../../constants/theme';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,6 +27,7 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
+  const maxFontScale = useIsNarrowScreen() && segments.length > 3 ? 1 : 1.15;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {segments.map((segment) => {
@@ -41,7 +43,12 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(segment.value)}
           >
             {segment.icon && <Icon name={segment.icon} size={18} color={color} />}
-            <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+            <Text
+              variant="label"
+              color={color}
+              numberOfLines={1}
+              maxFontSizeMultiplier={maxFontScale}
+            >
               {segment.label}
             </Text>
           </Touchable>

@@ -22,6 +22,7 @@ import { createBrowserNetwork } from './createBrowserNetwork';
 import { DateTimePicker } from './DateTimePicker';
 import { documents } from './documents';
 import { gallery } from './gallery';
+import { loadFonts } from './loadFonts';
 import { MapView } from './map/MapView';
 import { openPhotoFiles } from './openPhotoFiles';
 
@@ -74,4 +75,5 @@ async function startPreview(): Promise<void> {
   registerRootComponent(createRoot(window.riffleServices));
 }
 
+void loadFonts();
 void startPreview();

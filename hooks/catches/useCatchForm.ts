@@ -1,5 +1,5 @@
 import { useFormik } from 'formik';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { buildCatch, isFixCurrent, type CatchFormContext } from '../../domain/catchForm/buildCatch';
 import {
@@ -30,7 +30,6 @@ export interface CatchFormState {
   errors: CatchFormErrors;
   isEditing: boolean;
   isDraftRestored: boolean;
-  isSaving: boolean;
   hasSaveFailed: boolean;
   /** Returns the catch as it would be saved. */
   previewCatch(): Catch;
@@ -46,6 +45,7 @@ export function useCatchForm({ request, onSaved, ...source }: CatchFormOptions):
   const { draftId, isEditing, defaultValues, draftValues } = useCatchFormStart(source);
   const [isDraftRestored, setIsDraftRestored] = useState(draftValues !== null);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
+  const isSavingRef = useRef(false);
   const isSpeciesOptional = request
     ? isAwaitingResult(request)
     : isEditing && !hasSpecies(defaultValues);
@@ -65,20 +65,27 @@ export function useCatchForm({ request, onSaved, ...source }: CatchFormOptions):
     return buildCatch({ ...storedValues, ...findChangedFields(values, defaultValues) }, context);
   }
 
+  async function saveCatch(values: CatchFormValues): Promise<void> {
+    if (isSavingRef.current) return;
+    isSavingRef.current = true;
+    try {
+      await catches.transact(() => ({ savedRecords: [toCatch(values)] }));
+    } catch (error) {
+      reportError(error);
+      isSavingRef.current = false;
+      setHasSaveFailed(true);
+      return;
+    }
+    drafts.remove(draftId).catch(reportError);
+    onSaved(values.id);
+  }
+
+  const validateValues = (values: CatchFormValues): CatchFormErrors =>
+    validateCatchForm(values, getContext(), isSpeciesOptional);
   const formik = useFormik({
     initialValues: draftValues ?? defaultValues,
-    validate: (values) => validateCatchForm(values, getContext(), isSpeciesOptional),
-    async onSubmit(values) {
-      try {
-        await catches.transact(() => ({ savedRecords: [toCatch(values)] }));
-      } catch (error) {
-        reportError(error);
-        setHasSaveFailed(true);
-        return;
-      }
-      drafts.remove(draftId).catch(reportError);
-      onSaved(values.id);
-    },
+    validate: validateValues,
+    onSubmit: saveCatch,
   });
   const { setValues } = formik;
 
@@ -106,7 +113,6 @@ export function useCatchForm({ request, onSaved, ...source }: CatchFormOptions):
     errors: formik.submitCount > 0 ? (formik.errors as CatchFormErrors) : {},
     isEditing,
     isDraftRestored,
-    isSaving: formik.isSubmitting,
     hasSaveFailed,
     previewCatch: () => toCatch(formik.values),
     changeValues(changes) {
@@ -122,6 +128,10 @@ export function useCatchForm({ request, onSaved, ...source }: CatchFormOptions):
       setIsDraftRestored(false);
       drafts.remove(draftId).catch(reportError);
     },
-    submitForm: () => void formik.submitForm(),
+    submitForm() {
+      // Formik's submit renders the whole form again first, which only an invalid form needs.
+      const isValid = Object.keys(validateValues(formik.values)).length === 0;
+      void (isValid ? saveCatch(formik.values) : formik.submitForm());
+    },
   };
 }

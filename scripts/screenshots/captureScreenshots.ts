@@ -1,6 +1,6 @@
 import { readdir } from 'node:fs/promises';
 import { availableParallelism } from 'node:os';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { parseArgs } from 'node:util';
 
@@ -67,7 +67,8 @@ async function captureAreas(browser: Browser, queue: string[]): Promise<void> {
   for (let fileName = queue.shift(); fileName; fileName = queue.shift()) {
     const { createScenes } = await import(pathToFileURL(join(SCENE_DIRECTORY, fileName)).href);
     for (const scene of (await createScenes()) as Scene[]) {
-      if (new RegExp(options.only).test(scene.name)) await captureScene(browser, scene);
+      const name = `${basename(fileName, '.ts')}/${scene.name}`;
+      if (new RegExp(options.only).test(name)) await captureScene(browser, { ...scene, name });
     }
   }
 }

@@ -1,16 +1,15 @@
 import { configure, screen } from '@testing-library/react-native';
 
 import { FUNCTION_TIMEOUT_MS } from '../../constants/config';
-import { createTestServices } from '../support/createTestServices';
-import { pressControl, renderApp, restartApp, signUp } from '../support/renderApp';
+import { createAngler } from '../support/createAngler';
+import { pressControl, renderApp, restartApp } from '../support/renderApp';
 
 // A purchase waits for the cold starts of two functions.
 configure({ asyncUtilTimeout: FUNCTION_TIMEOUT_MS });
 
 test('a free user sees the Pro prompt, and after a purchase a collapsed solunar countdown', async () => {
   const placeSelection = { devicePosition: { lat: 45, lon: -93.3 } };
-  const services = createTestServices({ deviceValues: { placeSelection } });
-  await signUp(services);
+  const { services } = await createAngler('Sam', { deviceValues: { placeSelection } });
   await renderApp('/', services);
 
   await pressControl('Solunar feeding times');

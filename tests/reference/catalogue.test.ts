@@ -5,7 +5,7 @@ import { findClosestProducts } from '../../domain/catalogue/findClosestProducts'
 import { LURE_TYPE_IDS } from '../../domain/lures';
 import { createProducts } from '../../scripts/catalogue/createProducts';
 import { encodeCatalogue } from '../../scripts/catalogue/encodeCatalogue';
-import { groupBy } from '../../scripts/catalogue/groupBy';
+import { groupBy } from '../../domain/groups';
 import { SOURCE_COLUMNS } from '../../scripts/catalogue/mergeListings';
 import { readRows } from '../../scripts/catalogue/readTable';
 

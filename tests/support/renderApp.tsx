@@ -32,8 +32,9 @@ export async function restartApp(url, services) {
 
 /** Waits for the enabled control with this accessible name, and presses it. */
 export async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await screen.findByRole(role, { name, disabled: false });
+  // The query is repeated, because the screen can render again before findByRole resolves.
+  await act(async () => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export async function enterText(label, text) {

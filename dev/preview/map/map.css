@@ -24,7 +24,7 @@
 .map .leaflet-container {
   height: 100%;
   background: var(--land);
-  font: 12px Inter_400Regular;
+  font: 12px Inter-Regular;
   outline: none;
 }
 

@@ -45,7 +45,7 @@ export async function createScenes(): Promise<Scene[]> {
     {
       name: 'catalogue-no-results',
       path: '/catalogue',
-      act: (page) => page.getByLabel('Search by brand or name').fill('qqqqzzzz'),
+      act: (page) => page.getByLabel('Search lures').fill('qqqqzzzz'),
       expectedText: 'No lures match',
     },
     {

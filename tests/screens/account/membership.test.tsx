@@ -6,16 +6,16 @@ import { createSampleRecords } from '../../../dev/seed/createSampleRecords';
 import { createStorageEntries } from '../../../dev/seed/createStorageEntries';
 import { HOUR_MS } from '../../../domain/time';
 import { AccountError } from '../../../services/account/accountErrors';
+import { createAngler } from '../../support/createAngler';
 import { createTestServices } from '../../support/createTestServices';
-import { pressControl, readStoredRecords, renderApp, signUp } from '../../support/renderApp';
+import { pressControl, readStoredRecords, renderApp } from '../../support/renderApp';
 
 // A purchase waits for the cold starts of two functions.
 configure({ asyncUtilTimeout: FUNCTION_TIMEOUT_MS });
 
 /** Returns a new signed-in user with one catch on the phone. */
 async function createMember({ isOnline = true, ownerValues = {} } = {}) {
-  const services = createTestServices({ isOnline });
-  const uid = await signUp(services);
+  const { uid, services } = await createAngler('Sam', { isOnline });
   const records = { catches: createSampleRecords(1, uid).catches };
   await services.storage.multiSet(
     createStorageEntries({ account: { uid, email: null }, records, ownerValues }),

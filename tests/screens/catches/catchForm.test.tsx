@@ -32,7 +32,7 @@ test('a catch logged with no photo, network or location is in the log after a re
 
   await restartApp('/log', services);
 
-  expect(await screen.findByRole('button', { name: /Walleye.*18\.5 in/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Walleye' })).toHaveTextContent(/18\.5 in/);
 });
 
 test('an invalid weight is reported at its field, and the rest of the form stays', async () => {

@@ -31,8 +31,9 @@ test("following a suggested angler fills a new user's feed", async () => {
   await renderApp('/feed', reader.services);
   await screen.findByText('Follow your first angler');
 
-  const [followButton] = await screen.findAllByRole('button', { name: 'Follow' });
-  await act(async () => fireEvent.press(followButton));
+  // The suggestions are replaced once the phone's position is known.
+  await screen.findAllByText(/near you/);
+  await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Follow' })[0]));
 
   expect(await screen.findAllByTestId(/^post-/)).not.toHaveLength(0);
 });

@@ -33,7 +33,7 @@ function expectStoredItem(services, fields) {
 
 test('a product found offline despite a typo is added to the box', async () => {
   const services = await renderApp('/catalogue', createTestServices({ isOnline: false }));
-  await enterText('Search by brand or name', 'rapla husky');
+  await enterText('Search lures', 'rapla husky');
   await pressControl('Husky Jerk');
 
   await pressControl('Add to Tackle Box');
@@ -50,7 +50,7 @@ test('a filter narrows the catalogue', async () => {
   await pressControl('Technique');
   await pressControl(/^Topwater/, 'radio');
 
-  await enterText('Search by brand or name', 'husky jerk');
+  await enterText('Search lures', 'husky jerk');
 
   expect(await screen.findByText('No lures match')).toBeVisible();
 });
