@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { findSpecies } from '../../data/species';
 import type { Catch } from '../../domain/catches';
+import { toConfidencePercent } from '../../domain/confidencePercent';
 import { estimateWeightKg } from '../../domain/species';
 import { useCatchImage } from '../../hooks/catches/useCatchImage';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -52,7 +53,7 @@ export function CatchSummary({ record }: { record: Catch }): ReactElement {
           {aiConfidence !== null && (
             <Badge
               icon="camera-outline"
-              label={t('detail.photoMatch', { percent: Math.round(aiConfidence * 100) })}
+              label={t('detail.photoMatch', { percent: toConfidencePercent(aiConfidence) })}
             />
           )}
           {record.shared && (

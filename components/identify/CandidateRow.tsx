@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { colors, spacing } from '../../constants/theme';
+import { toConfidencePercent } from '../../domain/confidencePercent';
 import type { Candidate } from '../../domain/recognition';
 import { useFormatters } from '../../hooks/useFormatters';
 import { SpeciesIllustration } from '../species/SpeciesIllustration';
@@ -24,7 +25,7 @@ export function CandidateRow({ candidate, isSelected, onPress }: CandidateRowPro
     speciesId: candidate.id,
     customSpeciesName: null,
   });
-  const percent = Math.round(candidate.confidence * 100);
+  const percent = toConfidencePercent(candidate.confidence);
   const color = isSelected ? 'primary' : 'textMuted';
 
   return (

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { COLOR_PATTERNS } from '../../data/colorPatterns';
 import { getLureType } from '../../data/lureTypes';
 import type { LureProduct } from '../../domain/catalogue/products';
+import { toConfidencePercent } from '../../domain/confidencePercent';
 import type { IdentificationRequest } from '../../domain/identificationRequests';
 import type { LureTypeId } from '../../domain/lures';
 import { suggestLure } from '../../domain/lureSuggestion';
@@ -47,7 +48,8 @@ export function LureResultScreen({ request }: { request: IdentificationRequest }
   const candidate = result?.candidates.find(({ lureTypeIds }) =>
     lureTypeIds.some((id) => id === lureTypeId),
   );
-  const match = candidate && t('result.match', { percent: Math.round(candidate.confidence * 100) });
+  const match =
+    candidate && t('result.match', { percent: toConfidencePercent(candidate.confidence) });
 
   async function addLure(): Promise<void> {
     if (!lureTypeId) return;

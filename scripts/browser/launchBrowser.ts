@@ -28,6 +28,7 @@ export function launchBrowser(): Promise<Browser> {
       '--disable-gpu',
       '--font-render-hinting=none',
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       // No page may reach a host other than this computer.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],

@@ -5,7 +5,7 @@ import { findClosestProducts } from '../../domain/catalogue/findClosestProducts'
 import { LURE_TYPE_IDS } from '../../domain/lures';
 import { createProducts } from '../../scripts/catalogue/createProducts';
 import { encodeCatalogue } from '../../scripts/catalogue/encodeCatalogue';
-import { groupBy } from '../../domain/groups';
+import { splitIntoGroups } from '../../domain/groups';
 import { SOURCE_COLUMNS } from '../../scripts/catalogue/mergeListings';
 import { readRows } from '../../scripts/catalogue/readTable';
 
@@ -24,7 +24,7 @@ it('resolves at least 99% of the photographed source products', () => {
   const photoRows = readRows(join(directory, 'photos/lures.csv'), ',', ['brand', 'model']).filter(
     (photo) => sourceNames.has(getName(photo)),
   );
-  const photos = groupBy(photoRows, getName).map(([photo]) => photo);
+  const photos = splitIntoGroups(photoRows, getName).map(([photo]) => photo);
 
   // Every dry fly is a staple, so the first result is a listing only if the name was resolved.
   const lureTypeIds = ['dry-fly', ...LURE_TYPE_IDS];
