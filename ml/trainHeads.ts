@@ -2,7 +2,6 @@
 import { writeFile } from 'node:fs/promises';
 
 import { getHeadPath, type Heads } from '../functions/src/recognition/model';
-import { createFeatureReader } from './createFeatureReader';
 import { loadTrainingSet } from './examples/loadTrainingSet';
 import { parseModelArguments } from './parseModelArguments';
 import { runCommand } from './runCommand';
@@ -10,10 +9,7 @@ import { fitHeads } from './training/fitHeads';
 
 runCommand(async () => {
   const { encoderName, modelDirectory, positionals: photoDirectories } = parseModelArguments();
-  const trainingSet = await loadTrainingSet(
-    photoDirectories,
-    await createFeatureReader(modelDirectory),
-  );
+  const trainingSet = await loadTrainingSet(photoDirectories, encoderName);
   console.log(
     `Encoded ${trainingSet.fish.length} fish and ${trainingSet.lure.length} lure examples`,
   );

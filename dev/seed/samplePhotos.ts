@@ -47,8 +47,11 @@ export function renderEmptyDockPhoto(): Promise<Buffer> {
   return sharp(Buffer.from(DOCK_SVG)).jpeg().toBuffer();
 }
 
-async function renderOnDock(svg: string): Promise<Buffer> {
-  const subject = await sharp(Buffer.from(svg)).resize(SUBJECT_WIDTH_PX).png().toBuffer();
+export async function renderOnDock(
+  svg: string,
+  widthPx: number = SUBJECT_WIDTH_PX,
+): Promise<Buffer> {
+  const subject = await sharp(Buffer.from(svg)).resize(widthPx).png().toBuffer();
   return sharp(Buffer.from(DOCK_SVG))
     .composite([{ input: subject }])
     .jpeg()

@@ -2,9 +2,8 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 
-import { createFeatureReader } from '../createFeatureReader';
 import { loadTrainingSet } from '../examples/loadTrainingSet';
-import { CACHE_DIRECTORY, MODEL_DIRECTORIES } from '../modelDirectories';
+import { CACHE_DIRECTORY } from '../modelDirectories';
 import { runCommand } from '../runCommand';
 import { readInitialWeights } from './readInitialWeights';
 import { writeExamples } from './writeExamples';
@@ -18,7 +17,6 @@ runCommand(async () => {
     join(workDirectory, 'initial-weights.json'),
     JSON.stringify(readInitialWeights(packageDirectory)),
   );
-  const readFeatures = await createFeatureReader(MODEL_DIRECTORIES.full);
-  await writeExamples(await loadTrainingSet(photoDirectories, readFeatures), workDirectory);
+  await writeExamples(await loadTrainingSet(photoDirectories, 'full'), workDirectory);
   console.log(`Wrote ${workDirectory}`);
 });

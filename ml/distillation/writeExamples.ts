@@ -8,7 +8,7 @@ import type { TrainingSet } from '../examples/loadTrainingSet';
 import { groupBy } from '../groupBy';
 
 const MODE_SHARES = { fish: 0.76, lure: 0.24 };
-const ORIGIN_WEIGHTS = { photo: 1, scene: 1, illustration: 0.4 };
+const ILLUSTRATION_WEIGHT = 0.4;
 const LABEL_WEIGHTS: Record<string, number> = { [NO_SUBJECT_LABEL]: 0.4, [OTHER_FISH_LABEL]: 0.7 };
 /** The total weight of the n examples of one label and source grows as n to this power. */
 const GROUP_SIZE_EXPONENT = 0.7;
@@ -51,7 +51,7 @@ function assignWeights(
       weight:
         (LABEL_WEIGHTS[example.label] ?? 1) *
         group.length ** (GROUP_SIZE_EXPONENT - 1) *
-        ORIGIN_WEIGHTS[example.origin],
+        (example.origin === 'illustration' ? ILLUSTRATION_WEIGHT : 1),
     })),
   );
   const total = weighted.reduce((sum, { weight }) => sum + weight, 0);

@@ -6,8 +6,11 @@ import type { LabelledPhoto } from '../photos/readPhotos';
 
 /** An image to train on. `label` is a class of the head. */
 export interface Example extends LabelledPhoto {
-  /** A scene is the cutout of a photo on another background. */
-  origin: 'photo' | 'scene' | 'illustration';
+  /**
+   * A scene is the cutout of a photo on another background. An illustration has a photographed
+   * background, and a drawing lies on the drawn dock of the sample photos.
+   */
+  origin: 'photo' | 'scene' | 'illustration' | 'drawing';
   /** For a scene, the photo from which it was cut. */
   photoPath?: string;
 }

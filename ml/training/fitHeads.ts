@@ -16,6 +16,9 @@ const CALIBRATION_SPLITS: Record<EncoderName, Example['split'][]> = {
   compact: ['validation'],
 };
 
+/** At 0.9 the compact model would answer "Not sure" for most lures. */
+const MIN_LURE_PRECISION: Record<EncoderName, number> = { full: 0.9, compact: 0.84 };
+
 export async function fitHeads(trainingSet: TrainingSet, encoderName: EncoderName): Promise<Heads> {
   return {
     species: await trainSpeciesHead(trainingSet, encoderName),
@@ -44,7 +47,7 @@ function trainLureHead({ fish, lure }: TrainingSet, encoderName: EncoderName): P
   const negatives = [...sampleNegatives(withoutFish, 3), ...sampleNegatives(withFish, 30)];
   return trainClassifier([...lure, ...negatives], {
     penalty: 0.7,
-    minPrecision: 0.9,
+    minPrecision: MIN_LURE_PRECISION[encoderName],
     getGroupKey: getProductKey,
     calibrationSplits: CALIBRATION_SPLITS[encoderName],
   });

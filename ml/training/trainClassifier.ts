@@ -63,7 +63,7 @@ function splitIntoFolds(
   examples: Example[],
   getGroupKey: (example: Example) => string,
 ): Set<Example>[] {
-  const photographed = examples.filter(({ origin }) => origin !== 'illustration');
+  const photographed = examples.filter(({ origin }) => origin === 'photo' || origin === 'scene');
   const groups = [...groupBy(photographed, getGroupKey).values()].sort(
     (left, right) => right.length - left.length,
   );

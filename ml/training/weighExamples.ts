@@ -1,7 +1,7 @@
 import type { Example } from '../examples/example';
 import { groupBy } from '../groupBy';
 
-const ORIGIN_WEIGHTS = { photo: 1, scene: 0.3, illustration: 0.3 };
+const ORIGIN_WEIGHTS = { photo: 1, scene: 0.3, illustration: 0.3, drawing: 3 };
 
 /** Photos of one label from one source resemble each other, so n of them have a total weight of √n. */
 export function weighBySource(examples: Example[]): number[] {
