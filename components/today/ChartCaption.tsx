@@ -39,6 +39,16 @@ export function BestWindowCaption({
   const { t } = useTranslation('today');
   const { formatWindowName, formatHour } = useOutlookFormatters();
   const { startTime, endTime, dayPart, peakHour } = window;
+  if (peakHour.weather?.hasThunder) {
+    const title = t('bite.bestWindow', { window: formatWindowName(window, time) });
+    return (
+      <Row gap="md">
+        <IconTile icon="weather-lightning" tone="trophy" />
+        <CaptionText title={title} detail={t('bite.noSafeHour')} />
+      </Row>
+    );
+  }
+
   const sunEvent =
     dayPart === 'dawn' || dayPart === 'dusk' ? peakHour.conditions.nearestSunEvent : null;
   const hourRange = `${startTime <= time ? t('bite.now') : formatHour(startTime)} – ${formatHour(endTime)}`;

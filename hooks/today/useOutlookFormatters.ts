@@ -53,7 +53,9 @@ export function useOutlookFormatters(): OutlookFormatters {
       formatWeekday: (time) => moment.utc(getLocalDayNumber(time) * DAY_MS).format('ddd'),
       formatHour: (time) => formatTime(time).replace(':00 ', ' '),
       formatWindowName: ({ dayPart, startTime }, now) =>
-        t(`bite.dayPart.${dayPart}`, { day: formatRelativeDay(Math.max(startTime, now), now) }),
+        peakHour.weather?.hasThunder
+          ? t('bite.afterStorms')
+          : t(`bite.dayPart.${dayPart}`, { day: formatRelativeDay(Math.max(startTime, now), now) }),
       formatAsOf(fetchedAt, now) {
         const text = t('bite.asOf', { time: formatTime(fetchedAt) });
         const isSameDay = getLocalDayNumber(fetchedAt) === getLocalDayNumber(now);
