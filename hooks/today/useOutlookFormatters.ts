@@ -52,7 +52,7 @@ export function useOutlookFormatters(): OutlookFormatters {
       formatRelativeDay,
       formatWeekday: (time) => moment.utc(getLocalDayNumber(time) * DAY_MS).format('ddd'),
       formatHour: (time) => formatTime(time).replace(':00 ', ' '),
-      formatWindowName: ({ dayPart, startTime }, now) =>
+      formatWindowName: ({ dayPart, startTime, peakHour }, now) =>
         peakHour.weather?.hasThunder
           ? t('bite.afterStorms')
           : t(`bite.dayPart.${dayPart}`, { day: formatRelativeDay(Math.max(startTime, now), now) }),
